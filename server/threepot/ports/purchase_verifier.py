@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class PurchaseVerifier(Protocol):
+    """A store's server API."""

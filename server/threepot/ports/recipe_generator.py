@@ -1,0 +1,34 @@
+from dataclasses import dataclass
+from typing import Protocol
+
+from threepot.schemas.locale import Language
+from threepot.schemas.model_output import DishSelection, GeneratedRecipe, SelectedDish
+from threepot.schemas.pantry import PantryEntry
+from threepot.schemas.preferences import Allergen, Diet
+from threepot.schemas.recipes import Slot
+
+
+@dataclass(frozen=True)
+class GenerationContext:
+    """The input of one generation, as plain values that need no database session."""
+
+    pantry: list[PantryEntry]
+    country: str
+    currency: str
+    language: Language
+    diet: Diet
+    allergens: list[Allergen]
+    serving_count: int
+    skipped_dish_keys: list[str]
+    recently_cooked_dish_keys: list[str]
+    recently_offered_dish_keys: list[str]
+
+
+class RecipeGenerator(Protocol):
+    """Both methods raise `ModelError` on failure. `deadline` is a `time.monotonic` value."""
+
+    def select_dishes(self, context: GenerationContext, deadline: float) -> DishSelection: ...
+
+    def generate_recipe(
+        self, context: GenerationContext, slot: Slot, dish: SelectedDish, deadline: float
+    ) -> GeneratedRecipe: ...

@@ -1,0 +1,3 @@
+from threepot.routes.blueprints import create_blueprint
+
+blueprint = create_blueprint("pantry")

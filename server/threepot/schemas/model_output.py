@@ -1,0 +1,34 @@
+"""What a model must return. Output that fails validation is a failed generation."""
+
+from typing import Annotated
+
+from pydantic import Field, StringConstraints
+
+from threepot.schemas.base import DishTitle, Sanitized, Schema
+from threepot.schemas.preferences import Allergen
+from threepot.schemas.recipes import DishIllustration, RecipeIngredient
+
+Minutes = Annotated[int, Field(ge=1, le=600)]
+Step = Annotated[str, StringConstraints(min_length=1, max_length=1000), Sanitized]
+
+
+class SelectedDish(Schema):
+    english_name: DishTitle
+    minutes: Minutes
+
+
+class DishSelection(Schema):
+    quickest: SelectedDish
+    filling: SelectedDish
+    surprise: SelectedDish
+
+
+class GeneratedRecipe(Schema):
+    title: DishTitle
+    ingredients: list[RecipeIngredient] = Field(min_length=1, max_length=40)
+    steps: list[Step] = Field(min_length=1, max_length=30)
+    english_steps: list[Step] | None
+    allergens: list[Allergen]
+    minutes: Minutes
+    estimated_cost: float = Field(ge=0, le=1e12)
+    illustration: DishIllustration
