@@ -11,11 +11,15 @@ down_revision = None
 def upgrade() -> None:
     op.create_table(
         "sign_in_codes",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hmac", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("sending", "sent", "used", name="codestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("is_used", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
     )

@@ -1,12 +1,20 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field
+from pydantic import AfterValidator, EmailStr, StringConstraints
 
-from threepot.schemas.base import Schema
+from threepot.schemas.base import Sanitized, Schema
 
-# EmailStr keeps the case of the local part.
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def reject_encoded_word(email: str) -> str:
+    """Mail software decodes `=?…?=`, which can turn the address into another one."""
+    if "=?" in email:
+        raise ValueError("email must not contain an RFC 2047 encoded word")
+    return email
+
+
+# EmailStr strips surrounding whitespace, but keeps the case of the local part.
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), AfterValidator(reject_encoded_word)]
 
 
 class CodeRequest(Schema):
@@ -15,7 +23,7 @@ class CodeRequest(Schema):
 
 class VerifyRequest(Schema):
     email: EmailAddress
-    code: str = Field(pattern="^[0-9]{6}$")
+    code: Annotated[str, StringConstraints(pattern="^[0-9]{6}$"), Sanitized]
 
 
 class Credentials(Schema):
