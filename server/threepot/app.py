@@ -20,6 +20,7 @@ from threepot.routes import (
     purchases,
     recipes,
     sessions,
+    sockets,
     sync,
 )
 from threepot.routes.blueprints import SECURITY_SCHEME_NAME
@@ -100,3 +101,4 @@ def configure_sockets(app: Flask, settings: Settings, services: Services) -> Non
         "cors_allowed_origins": settings.cors_origins or None,
     }
     socketio.init_app(app, **options)
+    socketio.on_event("connect", sockets.handle_connect)

@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 from typing import Annotated
 
 from pydantic import (
+    AfterValidator,
     AwareDatetime,
     BaseModel,
     BeforeValidator,
@@ -37,9 +38,14 @@ def sanitize_text(value: object) -> object:
     return UNSTORABLE_CHARACTERS.sub("", value).strip() if isinstance(value, str) else value
 
 
+def normalize_timestamp(value: datetime) -> datetime:
+    """Convert to UTC and whole milliseconds, so that the stored value equals the app's copy."""
+    return value.astimezone(UTC).replace(microsecond=value.microsecond // 1000 * 1000)
+
+
 def format_timestamp(value: datetime) -> str:
     """Match JavaScript's `toISOString`, so that the app can compare timestamps as strings."""
-    return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    return value.isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
 Sanitized = BeforeValidator(sanitize_text)
@@ -52,6 +58,7 @@ DishKey = Annotated[str, StringConstraints(min_length=1, max_length=120), Saniti
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)),
+    AfterValidator(normalize_timestamp),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
