@@ -380,6 +380,7 @@ def upgrade() -> None:
         "generations",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(

@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Index, case, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -33,6 +33,8 @@ class GenerationRow(Base):
 
     user_id: Mapped[UUID] = create_user_id_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    # A failed `id` runs again, so `id` alone does not identify the request that owns the row.
+    attempt_id: Mapped[UUID] = mapped_column(default=uuid4)
     status: Mapped[GenerationStatus]
     pantry_snapshot: Mapped[list[str]]
     country: Mapped[str]

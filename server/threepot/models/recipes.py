@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from threepot.models.base import Base, create_user_id_column, get_current_time
 from threepot.schemas.locale import Language
@@ -50,3 +50,5 @@ class RecipeReportRow(Base):
     user_id: Mapped[UUID] = create_user_id_column(index=True)
     reason: Mapped[ReportReason]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    recipe: Mapped[RecipeRow] = relationship(lazy="selectin")

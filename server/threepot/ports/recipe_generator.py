@@ -1,4 +1,5 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from enum import StrEnum, auto
 from typing import Protocol
 
 from threepot.schemas.locale import Language
@@ -6,6 +7,19 @@ from threepot.schemas.model_output import DishSelection, GeneratedRecipe, Select
 from threepot.schemas.pantry import PantryEntry
 from threepot.schemas.preferences import Allergen, Diet
 from threepot.schemas.recipes import Slot
+
+
+class DishProblem(StrEnum):
+    SKIPPED = auto()
+    DUPLICATE = auto()
+    NOT_QUICKEST = auto()
+    INVALID_NAME = auto()
+
+
+@dataclass(frozen=True)
+class RejectedDish:
+    english_name: str
+    reason: DishProblem
 
 
 @dataclass(frozen=True)
@@ -22,6 +36,8 @@ class GenerationContext:
     skipped_dish_keys: list[str]
     recently_cooked_dish_keys: list[str]
     recently_offered_dish_keys: list[str]
+    # What was wrong with the first selection. Empty except in the second `select_dishes` call.
+    rejected_dishes: list[RejectedDish] = field(default_factory=list)
 
 
 class RecipeGenerator(Protocol):

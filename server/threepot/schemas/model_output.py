@@ -5,8 +5,9 @@ from typing import Annotated
 from pydantic import Field, StringConstraints
 
 from threepot.schemas.base import DishTitle, Sanitized, Schema
+from threepot.schemas.pantry import MAX_PANTRY_ITEM_COUNT, DetectedItem
 from threepot.schemas.preferences import Allergen
-from threepot.schemas.recipes import DishIllustration, RecipeIngredient
+from threepot.schemas.recipes import DishIllustration, RecipeIngredient, Slot
 
 Minutes = Annotated[int, Field(ge=1, le=600)]
 Step = Annotated[str, StringConstraints(min_length=1, max_length=1000), Sanitized]
@@ -22,6 +23,14 @@ class DishSelection(Schema):
     filling: SelectedDish
     surprise: SelectedDish
 
+    @property
+    def dishes_by_slot(self) -> dict[Slot, SelectedDish]:
+        return {
+            Slot.QUICKEST: self.quickest,
+            Slot.FILLING: self.filling,
+            Slot.SURPRISE: self.surprise,
+        }
+
 
 class GeneratedRecipe(Schema):
     title: DishTitle
@@ -32,3 +41,7 @@ class GeneratedRecipe(Schema):
     minutes: Minutes
     estimated_cost: float = Field(ge=0, le=1e12)
     illustration: DishIllustration
+
+
+class DetectedIngredients(Schema):
+    items: list[DetectedItem] = Field(max_length=MAX_PANTRY_ITEM_COUNT)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from threepot.schemas.base import IngredientName, QuantityText, Schema
+from threepot.schemas.base import IngredientName, QuantityText, Schema, Timestamp
 from threepot.schemas.locale import Language
 from threepot.schemas.preferences import Allergen
 
@@ -99,3 +99,9 @@ class ReportReason(StrEnum):
 
 class ReportRequest(Schema):
     reason: ReportReason
+
+
+class RecipeReport(Schema):
+    created_at: Timestamp
+    reason: ReportReason
+    recipe: Recipe
