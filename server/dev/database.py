@@ -52,3 +52,16 @@ def create_temporary_database() -> Iterator[str]:
             connection.execute(
                 sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name))
             )
+
+
+@contextmanager
+def exit_on_database_error() -> Iterator[None]:
+    """Replace the traceback of a PostgreSQL set-up problem with one line that names the fix."""
+    try:
+        yield
+    except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
+        reason = str(error).splitlines()[0].rpartition(": ")[2].strip()
+        raise SystemExit(
+            f"Cannot use PostgreSQL at {make_url(get_database_url())} ({reason}). Start it, or "
+            "set DATABASE_URL in server/.env to a server and role that can create databases."
+        ) from None
