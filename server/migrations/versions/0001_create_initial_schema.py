@@ -352,10 +352,54 @@ def upgrade() -> None:
             sa.Enum("app_store", "google_play", name="store", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("store_key", sa.Text(), nullable=False),
+        sa.Column("key_hashes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "grace_period",
+                "on_hold",
+                "paused",
+                "expired",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "plan",
+            sa.Enum("free", "home", "pro", name="plan", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "next_plan",
+            sa.Enum("free", "home", "pro", name="plan", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("payment_id", sa.Text(), nullable=False),
+        sa.Column("period_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("period_key", sa.Text(), nullable=False),
+        sa.Column("period_used", sa.Integer(), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_key_hashes"),
+        "subscriptions",
+        ["key_hashes"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_check_at"), "subscriptions", ["next_check_at"], unique=False
     )
     op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
     op.create_table(
@@ -669,6 +713,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_usage_events_user_id"), table_name="usage_events")
     op.drop_table("usage_events")
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_next_check_at"), table_name="subscriptions")
+    op.drop_index(
+        op.f("ix_subscriptions_key_hashes"), table_name="subscriptions", postgresql_using="gin"
+    )
     op.drop_table("subscriptions")
     op.drop_index(op.f("ix_skipped_dishes_user_id_revision"), table_name="skipped_dishes")
     op.drop_table("skipped_dishes")
