@@ -35,6 +35,7 @@ class GenerationContext:
     serving_count: int
     skipped_dish_keys: list[str]
     recently_cooked_dish_keys: list[str]
+    # Three for each generation, newest generation first.
     recently_offered_dish_keys: list[str]
     # What was wrong with the first selection. Empty except in the second `select_dishes` call.
     rejected_dishes: list[RejectedDish] = field(default_factory=list)

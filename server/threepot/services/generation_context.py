@@ -7,12 +7,13 @@ from sqlalchemy import select
 
 from threepot.extensions import db
 from threepot.models.base import get_current_time
-from threepot.models.generations import GenerationRow, GenerationStatus
+from threepot.models.generations import GenerationRow
 from threepot.models.recipes import RecipeRow
 from threepot.models.records import CookEventRow, ProfileRow, SkippedDishRow
 from threepot.ports.recipe_generator import GenerationContext
 from threepot.schemas.generations import GenerationRequest
 from threepot.schemas.preferences import Allergen, Diet
+from threepot.schemas.recipes import Slot
 
 DEFAULT_SERVING_COUNT = 2
 RECENTLY_COOKED_WINDOW = timedelta(days=14)
@@ -50,13 +51,11 @@ def load_recently_cooked_dish_keys(user_id: UUID) -> list[str]:
 
 
 def load_recently_offered_dish_keys(user_id: UUID) -> list[str]:
-    recent_generation_ids = (
-        select(GenerationRow.id)
-        .filter_by(user_id=user_id, status=GenerationStatus.SUCCEEDED)
-        .order_by(GenerationRow.revision.desc())
-        .limit(RECENT_GENERATION_COUNT)
+    query = (
+        select(RecipeRow.dish_key)
+        .join_from(GenerationRow, GenerationRow.recipes)
+        .where(GenerationRow.user_id == user_id)
+        .order_by(GenerationRow.revision.desc(), RecipeRow.dish_key)
+        .limit(RECENT_GENERATION_COUNT * len(Slot))
     )
-    query = select(RecipeRow.dish_key).where(
-        RecipeRow.user_id == user_id, RecipeRow.generation_id.in_(recent_generation_ids)
-    )
-    return sorted(db.session.scalars(query.distinct()))
+    return list(db.session.scalars(query))
