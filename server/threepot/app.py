@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 from flask import Flask
+from flask.json.provider import DefaultJSONProvider
 from flask_cors import CORS
 from flask_openapi import Info, OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -29,6 +30,7 @@ from threepot.settings import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_REQUEST_BYTES = 4 * 1024 * 1024
+DATABASE_CONNECT_TIMEOUT_SECONDS = 10
 RATE_LIMIT_STORAGE_TIMEOUT_SECONDS = 0.25
 BLUEPRINTS = [
     account.blueprint,
@@ -44,6 +46,16 @@ BLUEPRINTS = [
 ]
 
 
+class DepthCheckingJsonProvider(DefaultJSONProvider):
+    """Reports excessive nesting as ValueError, which Flask treats as a malformed body."""
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            raise ValueError("JSON nesting exceeds the recursion limit") from error
+
+
 def create_app(settings: Settings, services: Services) -> OpenAPI:
     app = OpenAPI(
         "threepot",
@@ -55,6 +67,7 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
     )
     app.openapi_version = "3.1.0"  # The latest version that openapi-typescript reads.
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
+    app.json = DepthCheckingJsonProvider(app)
     register_dependencies(app, settings, services)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
@@ -62,7 +75,7 @@ def create_app(settings: Settings, services: Services) -> OpenAPI:
 
     configure_database(app, settings)
     configure_rate_limits(app, services)
-    configure_sockets(app, settings, services)
+    configure_sockets(app, services)
     CORS(app, origins=settings.cors_origins)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
@@ -74,6 +87,7 @@ def configure_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url.get_secret_value()
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,
+        "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
         # Keeps addresses and user text out of logged exceptions.
         "hide_parameters": True,
     }
@@ -91,14 +105,14 @@ def configure_rate_limits(app: Flask, services: Services) -> None:
     limiter.init_app(app)
 
 
-def configure_sockets(app: Flask, settings: Settings, services: Services) -> None:
+def configure_sockets(app: Flask, services: Services) -> None:
     options: dict[str, Any] = {
         "async_mode": services.socket_async_mode,
         "message_queue": services.socket_queue_url,
         # Long polling would need sticky sessions across workers.
         "transports": ["websocket"],
-        # None allows the server's own origin; an empty list would disable the check.
-        "cors_allowed_origins": settings.cors_origins or None,
+        # Disables the Origin check, which guards only cookies and can refuse React Native's header.
+        "cors_allowed_origins": [],
     }
     socketio.init_app(app, **options)
     socketio.on_event("connect", sockets.handle_connect)

@@ -6,6 +6,12 @@ from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
+def check_url_scheme(url: SecretStr, schemes: list[str]) -> None:
+    prefixes = tuple(f"{scheme}://" for scheme in schemes)
+    if not url.get_secret_value().startswith(prefixes):
+        raise ValueError(f"URL must start with {' or '.join(prefixes)}")
+
+
 class SettingsGroup(BaseSettings):
     """Base class of related settings. Each adapter declares its own group."""
 
@@ -20,10 +26,27 @@ class Settings(SettingsGroup):
     cors_origins: Annotated[list[str], NoDecode] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
 
+    @field_validator("database_url")
+    @classmethod
+    def normalize_database_url(cls, url: SecretStr) -> SecretStr:
+        """Accept `postgres://`, which hosting providers print and SQLAlchemy refuses."""
+        check_url_scheme(url, ["postgresql", "postgres", "postgresql+psycopg"])
+        return SecretStr(url.get_secret_value().replace("postgres://", "postgresql://", 1))
+
     @field_validator("cors_origins", mode="before")
     @classmethod
     def split_origins(cls, value: str | list[str]) -> list[str]:
         return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+class RedisSettings(SettingsGroup):
+    redis_url: SecretStr
+
+    @field_validator("redis_url")
+    @classmethod
+    def check_redis_url(cls, url: SecretStr) -> SecretStr:
+        check_url_scheme(url, ["redis", "rediss"])
+        return url
 
 
 SettingsT = TypeVar("SettingsT", bound=SettingsGroup)

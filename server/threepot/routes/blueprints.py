@@ -43,7 +43,9 @@ def get_user_id() -> UUID:
 
 
 def create_json_response(body: Schema, status: int = HTTPStatus.OK) -> Response:
-    return Response(body.model_dump_json(), status, mimetype="application/json")
+    # A phone's HTTP cache would otherwise keep the user's data on disk after sign-out.
+    headers = {"Cache-Control": "no-store"}
+    return Response(body.model_dump_json(), status, headers, mimetype="application/json")
 
 
 def create_empty_response() -> Response:

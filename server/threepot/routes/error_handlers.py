@@ -5,6 +5,7 @@ from http import HTTPStatus
 from flask import Flask, Response, current_app
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from threepot.errors import ApiError
@@ -27,8 +28,8 @@ def handle_validation_error(error: ValidationError) -> Response:
     return handle_api_error(ApiError(ErrorCode.INVALID_REQUEST, describe_validation_error(error)))
 
 
-def handle_database_error(error: OperationalError) -> Response:
-    current_app.logger.error("Database operation failed: %s", error.orig)
+def handle_database_error(error: OperationalError | PoolTimeoutError) -> Response:
+    current_app.logger.error("Database operation failed: %s", error)
     return handle_api_error(ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable"))
 
 
@@ -47,4 +48,5 @@ def handle_http_exception(error: HTTPException) -> Response:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(OperationalError, handle_database_error)
+    app.register_error_handler(PoolTimeoutError, handle_database_error)
     app.register_error_handler(HTTPException, handle_http_exception)

@@ -10,7 +10,7 @@ from threepot.services.sessions import authenticate_token
 def handle_connect(auth: object = None) -> bool:
     """Add the socket to the room of the user that `auth["token"]` identifies, or refuse it."""
     token = auth.get("token") if isinstance(auth, dict) else None
-    if not isinstance(token, str):
+    if not isinstance(token, str) or not token.isascii():
         return False
     try:
         identity = authenticate_token(token)
