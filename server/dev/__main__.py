@@ -20,6 +20,13 @@ from dev.loopback_server import QuietRequestHandler
 SHUTDOWN_SIGNALS = [signal.SIGINT, signal.SIGTERM]
 
 
+class DevRequestHandler(QuietRequestHandler):
+    def handle_one_request(self) -> None:
+        super().handle_one_request()
+        # Werkzeug would otherwise log the last frames of a WebSocket as a malformed request.
+        self.close_connection = True
+
+
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
     parser.add_argument("--host", default="0.0.0.0", help="default: %(default)s, for phones")
@@ -49,7 +56,7 @@ def serve_api(database_url: str, host: str, port: int) -> None:
     app = create_app(database_url)
     with app.app_context():
         flask_migrate.upgrade()
-    server = make_server(host, port, app, threaded=True, request_handler=QuietRequestHandler)
+    server = make_server(host, port, app, threaded=True, request_handler=DevRequestHandler)
     print(f"Threepot API: http://{host}:{server.port}")
     print("Test logins: server/dev/README.md. Other addresses get their code here.", flush=True)
     server.serve_forever()

@@ -3,17 +3,21 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
+from sqlalchemy import update
+
 from dev.logins.modes import LoginMode
 from threepot.extensions import db
 from threepot.models.base import get_current_time
-from threepot.schemas.entitlement import Plan
+from threepot.models.subscriptions import SubscriptionRow
+from threepot.schemas.entitlement import Plan, Store
 from threepot.schemas.locale import Language
 from threepot.schemas.pantry import PantryEntry
 from threepot.schemas.preferences import Diet
 from threepot.schemas.records import PantryItem, PantrySource, Profile
 from threepot.schemas.sync import RecordChanges
 from threepot.services.entitlement import PERIOD_LIMITS
-from threepot.services.revisions import lock_user
+from threepot.services.purchases import verify_purchase
+from threepot.services.revisions import allocate_revision, lock_user
 from threepot.services.sync_push import push_changes
 
 STOCKED_PANTRY = [
@@ -42,9 +46,25 @@ def seed_account(user_id: UUID, mode: LoginMode) -> None:
         return
     changes = RecordChanges(profiles=[create_profile(user_id)], pantry_items=create_pantry(mode))
     push_changes(user_id, changes)
+    if mode.plan is not Plan.FREE:
+        purchase_plan(user_id, mode.plan)
     if mode.is_quota_exhausted:
-        lock_user(user_id).free_used = PERIOD_LIMITS[Plan.FREE]
-        db.session.commit()
+        exhaust_quota(user_id, mode.plan)
+
+
+def purchase_plan(user_id: UUID, plan: Plan) -> None:
+    epoch_milliseconds = int(get_current_time().timestamp() * 1000)
+    verify_purchase(user_id, Store.APP_STORE, f"fake.{plan}.{user_id}.{epoch_milliseconds}")
+
+
+def exhaust_quota(user_id: UUID, plan: Plan) -> None:
+    user = lock_user(user_id)
+    user.free_used = PERIOD_LIMITS[Plan.FREE]
+    db.session.execute(
+        update(SubscriptionRow).filter_by(user_id=user_id).values(period_used=PERIOD_LIMITS[plan])
+    )
+    allocate_revision(user)
+    db.session.commit()
 
 
 def create_profile(user_id: UUID) -> Profile:

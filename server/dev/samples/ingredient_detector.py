@@ -1,5 +1,5 @@
-import zlib
 from io import BytesIO
+from random import Random
 
 from PIL import Image, ImageStat
 
@@ -9,41 +9,45 @@ from threepot.schemas.pantry import DetectedItem
 
 # Of grey levels from 0 to 255. A covered lens or a bare wall stays below it.
 MIN_STANDARD_DEVIATION = 8
-LEFTOVER_KEYS = {"bean stew", "cooked rice"}
-# Each maps an ingredient key to its quantity text.
-SAMPLE_DETECTIONS: list[dict[str, str | None]] = [
-    {
-        "tomatoes": "4",
-        "milk": "1 L",
-        "carrots": "3",
-        "green pepper": "1",
-        "bean stew": None,
-        "butter": None,
-    },
-    {"eggs": "6", "yoghurt": "500 g", "cucumber": "1", "lemon": "2", "cooked rice": None},
-    {"maize meal": "2.5 kg", "rice": "1 kg", "lentils": None, "peanut butter": None, "sugar": None},
-    {"onion": "3", "cabbage": "1", "garlic": None, "chilli": "4", "carrots": "5", "bread": None},
-    {"chicken": "500 g", "cheese": None, "milk": "2 L", "cabbage": "½", "bean stew": None},
+LEFTOVER_KEY = "bean stew"
+VARIABLE_ITEM_COUNT = 4
+# Pairs of ingredient key and quantity text.
+VARIABLE_ITEMS = [
+    ("bread", None),
+    ("butter", None),
+    ("cabbage", "1"),
+    ("carrots", "3"),
+    ("chilli", "4"),
+    ("cucumber", "1"),
+    ("garlic", None),
+    ("green pepper", "1"),
+    ("lemon", "2"),
+    ("milk", "1 L"),
+    ("mustard", None),
+    ("peanut butter", None),
+    ("yoghurt", "500 g"),
 ]
 
 
 class SampleIngredientDetector:
-    """Recognizes nothing: the photo's checksum selects one of the sample lists."""
+    """Recognizes nothing: the photo's bytes seed the choice of items."""
 
     def detect_ingredients(
         self, jpeg: bytes, language: Language, deadline: float
     ) -> list[DetectedItem]:
         if is_nearly_uniform(jpeg):
             return []
-        detection = SAMPLE_DETECTIONS[zlib.crc32(jpeg) % len(SAMPLE_DETECTIONS)]
+        variable_items = Random(jpeg).sample(VARIABLE_ITEMS, VARIABLE_ITEM_COUNT)
+        # The stocked kitchen has tomatoes, so Review always shows each kind of row.
+        items = [("tomatoes", "4"), *variable_items, (LEFTOVER_KEY, None)]
         return [
             DetectedItem(
                 name=INGREDIENTS[key].get_name(language),
                 english_name=key,
                 quantity_text=quantity_text,
-                is_leftover=key in LEFTOVER_KEYS,
+                is_leftover=key == LEFTOVER_KEY,
             )
-            for key, quantity_text in detection.items()
+            for key, quantity_text in items
         ]
 
 

@@ -1,6 +1,6 @@
 """Chooses three sample recipes by the rules that the prompt gives a real model."""
 
-import random
+import math
 
 from dev.samples.ingredients import Origin
 from dev.samples.recipe_files import SampleRecipe
@@ -31,9 +31,13 @@ def select_recipes(recipes: list[SampleRecipe], context: GenerationContext) -> l
         best_recipe = find_best_recipe(candidates, slot, context)
         candidates.remove(best_recipe)
         selected.append(best_recipe)
-    # A slot that ran out of its own recipes took another slot's, which may be the quickest.
-    quickest = min(selected, key=lambda recipe: recipe.minutes)
-    return [quickest, *(recipe for recipe in selected if recipe is not quickest)]
+    return sort_into_slots(selected)
+
+
+def sort_into_slots(recipes: list[SampleRecipe]) -> list[SampleRecipe]:
+    """A slot that has run out of its own recipes takes another's, which may belong elsewhere."""
+    quickest, *others = sorted(recipes, key=lambda recipe: recipe.minutes)
+    return [quickest, *sorted(others, key=lambda recipe: recipe.slot is not Slot.FILLING)]
 
 
 def is_allowed(recipe: SampleRecipe, context: GenerationContext) -> bool:
@@ -56,17 +60,21 @@ def find_best_recipe(
 ) -> SampleRecipe:
     def calculate_rank(recipe: SampleRecipe) -> tuple[float, ...]:
         dish_key = derive_dish_key(recipe.title)
-        is_new = dish_key not in context.recently_offered_dish_keys
         return (
             context.language in recipe.translations,
             dish_key not in context.recently_cooked_dish_keys,
-            is_new,
-            recipe.slot == slot,
-            # Once only repeats remain, the score would select the same three every time.
-            calculate_pantry_score(recipe, context.pantry) if is_new else random.random(),
+            count_generations_since_offer(dish_key, context.recently_offered_dish_keys),
+            recipe.slot is slot,
+            calculate_pantry_score(recipe, context.pantry),
         )
 
     return max(candidates, key=calculate_rank)
+
+
+def count_generations_since_offer(dish_key: str, offered_dish_keys: list[str]) -> float:
+    if dish_key not in offered_dish_keys:
+        return math.inf
+    return offered_dish_keys.index(dish_key) // len(Slot)
 
 
 def calculate_pantry_score(recipe: SampleRecipe, pantry: list[PantryEntry]) -> int:
