@@ -12,14 +12,14 @@ from appstoreserverlibrary.signed_data_verifier import (
     VerificationException,
     VerificationStatus,
 )
-from pydantic import FilePath, ValidationError
+from pydantic import ValidationError
 
 from threepot.adapters.app_store_responses import (
     AppStoreSubscription,
     convert_subscription,
     select_subscription,
 )
-from threepot.adapters.store_products import DEFAULT_APP_ID
+from threepot.adapters.store_settings import AppStoreSettings
 from threepot.ports.purchase_verifier import (
     InvalidPurchaseError,
     StoreError,
@@ -27,19 +27,9 @@ from threepot.ports.purchase_verifier import (
     SubscriptionState,
 )
 from threepot.schemas.errors import describe_validation_error
-from threepot.settings import SettingsGroup
 
 # With a generation's 50 s, this stays within the app's 60 s request timeout.
 TIMEOUT_SECONDS = 8
-
-
-class AppStoreSettings(SettingsGroup):
-    app_store_bundle_id: str = DEFAULT_APP_ID
-    app_store_app_apple_id: int
-    app_store_issuer_id: str
-    app_store_key_id: str
-    app_store_private_key_file: FilePath
-    app_store_root_certificate_file: FilePath
 
 
 class AppStoreEnvironment:

@@ -7,10 +7,11 @@ from urllib.parse import quote
 
 import jwt
 import requests
-from pydantic import AliasPath, Field, FilePath, ValidationError
+from pydantic import AliasPath, Field, ValidationError
 
 from threepot.adapters.google_play_responses import SubscriptionPurchase, convert_purchase
-from threepot.adapters.store_products import DEFAULT_APP_ID, PLAN_BY_PRODUCT_ID
+from threepot.adapters.store_products import PLAN_BY_PRODUCT_ID
+from threepot.adapters.store_settings import GooglePlaySettings, ServiceAccount
 from threepot.ports.purchase_verifier import (
     InvalidPurchaseError,
     StoreError,
@@ -19,7 +20,6 @@ from threepot.ports.purchase_verifier import (
 )
 from threepot.schemas.base import Schema
 from threepot.schemas.errors import describe_validation_error
-from threepot.settings import SettingsGroup
 
 API_BASE_URL = "https://androidpublisher.googleapis.com"
 API_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
@@ -28,21 +28,10 @@ ASSERTION_LIFETIME_SECONDS = 3600
 TOKEN_EXPIRY_MARGIN_SECONDS = 60
 TIMEOUT_SECONDS = 4
 # Any other reason, such as applicationNotFound, can be the fault of the server's settings.
-INVALID_TOKEN_REASONS = {"invalid", "notFound", "purchaseTokenMismatch"}
+INVALID_TOKEN_REASONS = {"invalid", "notFound", "purchaseTokenMismatch", "purchaseTokenNotFound"}
 PRODUCT_ID_BY_PLAN = {plan: product_id for product_id, plan in PLAN_BY_PRODUCT_ID.items()}
 
 SchemaT = TypeVar("SchemaT", bound=Schema)
-
-
-class GooglePlaySettings(SettingsGroup):
-    google_play_package_name: str = DEFAULT_APP_ID
-    google_play_service_account_file: FilePath
-
-
-class ServiceAccount(Schema):
-    client_email: str
-    private_key: str
-    token_uri: str
 
 
 class TokenResponse(Schema):

@@ -2,8 +2,9 @@
 
 from pydantic import ValidationError
 
-from threepot.adapters.app_store import AppStoreSettings, AppStoreVerifier
-from threepot.adapters.google_play import GooglePlaySettings, GooglePlayVerifier
+from threepot.adapters.app_store import AppStoreVerifier
+from threepot.adapters.google_play import GooglePlayVerifier
+from threepot.adapters.store_settings import AppStoreSettings, GooglePlaySettings
 from threepot.ports.purchase_verifier import PurchaseVerifier
 from threepot.schemas.entitlement import Store
 from threepot.settings import SettingsT, load_settings

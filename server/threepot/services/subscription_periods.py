@@ -55,6 +55,11 @@ def copy_state(row: SubscriptionRow, state: SubscriptionState) -> None:
     row.expires_at = state.expires_at
 
 
+def record_check(row: SubscriptionRow, state: SubscriptionState, requested_at: datetime) -> None:
+    row.checked_at = requested_at
+    row.next_check_at = calculate_next_check_time(state, requested_at)
+
+
 def calculate_next_check_time(state: SubscriptionState, checked_at: datetime) -> datetime | None:
     if state.status is SubscriptionStatus.EXPIRED:
         is_permanent = checked_at >= state.expires_at + CHECK_DURATION_AFTER_EXPIRY

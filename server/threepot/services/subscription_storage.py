@@ -15,10 +15,10 @@ from threepot.schemas.entitlement import Store
 from threepot.schemas.errors import ErrorCode
 from threepot.services.revisions import allocate_revision, commit_and_notify
 from threepot.services.subscription_periods import (
-    calculate_next_check_time,
     copy_state,
     is_new_period,
     is_outdated,
+    record_check,
     start_period,
 )
 
@@ -30,38 +30,45 @@ def save_subscription_state(
     row, users = lock_subscription(user_id, store, state)
     # None if the purchase carries no account token, or that of a deleted account.
     buyer_id = state.account_token if state.account_token in users else None
-
+    changed_user_ids: set[UUID] = set()
     if row is None:
-        row = SubscriptionRow(user_id=buyer_id or user_id, store=store, key_hashes=[])
-        start_period(row, state)
-        copy_state(row, state)
-        db.session.add(row)
-    elif is_key_replaced(row, state.store_key) or is_outdated(row, state, requested_at):
-        owner_id = row.user_id
-        db.session.commit()
-        return owner_id
-
-    previous_owner_id = row.user_id
-    apply_state(row, state, requested_at, buyer_id)
+        row = insert_row(buyer_id or user_id, store, state, requested_at)
+        changed_user_ids = {row.user_id}
+    elif not is_key_replaced(row, state.store_key) and not is_outdated(row, state, requested_at):
+        changed_user_ids = update_row(row, buyer_id, state, requested_at)
     owner_id = row.user_id
-    changed_user_ids = {previous_owner_id, owner_id} if db.session.is_modified(row) else set()
-    row.checked_at = requested_at
-    row.next_check_at = calculate_next_check_time(state, requested_at)
     commit_entitlement_changes([users[changed_id] for changed_id in changed_user_ids])
     return owner_id
 
 
-def apply_state(
-    row: SubscriptionRow, state: SubscriptionState, requested_at: datetime, buyer_id: UUID | None
-) -> None:
+def insert_row(
+    owner_id: UUID, store: Store, state: SubscriptionState, requested_at: datetime
+) -> SubscriptionRow:
+    row = SubscriptionRow(user_id=owner_id, store=store, key_hashes=hash_state_keys(store, state))
+    start_period(row, state)
+    copy_state(row, state)
+    record_check(row, state, requested_at)
+    db.session.add(row)
+    return row
+
+
+def update_row(
+    row: SubscriptionRow, buyer_id: UUID | None, state: SubscriptionState, requested_at: datetime
+) -> set[UUID]:
+    """Return the ids of the users whose entitlement the update affects."""
+    previous_owner_id = row.user_id
     has_new_period = is_new_period(row, state, requested_at)
     if has_new_period:
         start_period(row, state)
     # A plan that changes within a period is a prorated upgrade, which the buyer also paid for.
     if buyer_id and (has_new_period or state.plan is not row.plan):
         row.user_id = buyer_id
+    if state.store_key != row.store_key:
+        row.key_hashes = [*row.key_hashes, hash_key(row.store, state.store_key)]
     copy_state(row, state)
-    row.key_hashes = sorted({*row.key_hashes, *hash_state_keys(row.store, state)})
+    changed_user_ids = {previous_owner_id, row.user_id} if db.session.is_modified(row) else set()
+    record_check(row, state, requested_at)
+    return changed_user_ids
 
 
 def commit_entitlement_changes(locked_users: list[UserRow]) -> None:
@@ -69,7 +76,7 @@ def commit_entitlement_changes(locked_users: list[UserRow]) -> None:
         allocate_revision(user)
     for user in locked_users:
         commit_and_notify(user)
-    db.session.commit()
+    db.session.commit()  # Needed when `locked_users` is empty.
 
 
 def hash_key(store: Store, store_key: str) -> str:
