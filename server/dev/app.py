@@ -1,7 +1,9 @@
 """The real application with development services. `flask --app dev.app` calls `create_app`."""
 
+import os
 from functools import partial
 
+from dotenv import load_dotenv
 from flask import Flask
 
 import threepot.app
@@ -20,14 +22,10 @@ from threepot.dependencies import Services
 from threepot.ports.ingredient_detector import IngredientDetector
 from threepot.ports.recipe_generator import RecipeGenerator
 from threepot.schemas.entitlement import Store
-from threepot.settings import Settings, SettingsGroup, load_settings
+from threepot.settings import Settings, load_settings
 
 # A constant, so that sessions survive a restart.
 JWT_SECRET = "threepot-development-only-jwt-secret"
-
-
-class DevSettings(SettingsGroup):
-    ai_base_url: str | None = None
 
 
 def create_app(database_url: str | None = None) -> Flask:
@@ -57,7 +55,8 @@ def create_services() -> Services:
 
 
 def create_model_adapters() -> tuple[RecipeGenerator, IngredientDetector]:
-    if load_settings(DevSettings).ai_base_url is None:
+    load_dotenv()
+    if not os.environ.get("AI_BASE_URL"):
         return SampleRecipeGenerator(SAMPLE_RECIPES), SampleIngredientDetector()
     settings = load_settings(AiSettings)
     client = ChatCompletionsClient(settings)

@@ -39,6 +39,12 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
 
 
+def drop_database(database_url: str) -> None:
+    name = str(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name)))
+
+
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of an empty database on the development database's server."""
@@ -48,10 +54,7 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield database_url
     finally:
-        with connect_to_server(database_url) as connection:
-            connection.execute(
-                sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name))
-            )
+        drop_database(database_url)
 
 
 @contextmanager

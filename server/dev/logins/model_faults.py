@@ -1,7 +1,7 @@
 """Gives the `failing` and `slow` test logins a model that fails or is slow."""
 
-import time
 from dataclasses import replace
+from time import sleep
 from typing import cast
 
 from flask import g, has_app_context, request
@@ -44,7 +44,7 @@ class FaultInjectingModel:
         return self._services.ingredient_detector.detect_ingredients(jpeg, language, deadline)
 
     def _inject_fault(self) -> None:
-        time.sleep(self._mode.model_delay_seconds)
+        sleep(self._mode.model_delay_seconds)
         if self._mode.is_model_failing:
             raise ModelError("The model always fails for this test login")
 

@@ -1,9 +1,18 @@
+import unicodedata
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, StringConstraints
 
 from threepot.schemas.base import Sanitized, Schema
+
+
+def clean_pasted_address(value: object) -> object:
+    """Remove surrounding whitespace, and the invisible marks that contact cards and chats add."""
+    if not isinstance(value, str):
+        return value
+    characters = (character for character in value if unicodedata.category(character) != "Cf")
+    return "".join(characters).strip()
 
 
 def reject_encoded_word(email: str) -> str:
@@ -13,8 +22,12 @@ def reject_encoded_word(email: str) -> str:
     return email
 
 
-# EmailStr strips surrounding whitespace, but keeps the case of the local part.
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), AfterValidator(reject_encoded_word)]
+EmailAddress = Annotated[
+    EmailStr,
+    BeforeValidator(clean_pasted_address),
+    AfterValidator(str.lower),  # EmailStr keeps the case of the local part.
+    AfterValidator(reject_encoded_word),
+]
 
 
 class CodeRequest(Schema):
