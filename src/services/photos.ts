@@ -1,0 +1,3 @@
+export interface Photos {
+  deleteDishPhotos(userId: string): Promise<void>;
+}

@@ -1,0 +1,38 @@
+import { useStore } from 'zustand';
+
+import type { Entitlement, Profile } from '../domain/types';
+import type { Collection, RecordLists } from '../store/records';
+import type { SessionStatus } from '../store/sessionStatus';
+import type { UserState } from '../store/userState';
+import { useSession } from './contexts';
+
+/** `selector` must return a primitive or an object from the state, never a new object. */
+export function useUserState<Value>(selector: (state: UserState) => Value): Value {
+  return useStore(useSession().store, selector);
+}
+
+export function useSessionStatus<Value>(selector: (status: SessionStatus) => Value): Value {
+  return useStore(useSession().status, selector);
+}
+
+export function useRecords<C extends Collection>(collection: C): RecordLists[C] {
+  return useUserState((state) => state.records[collection]);
+}
+
+/** For the screens after Setup. */
+export function useProfile(): Profile {
+  const [profile] = useRecords('profiles');
+  if (!profile) throw new Error('useProfile requires a completed Setup');
+  return profile;
+}
+
+/** For the screens after the first sync. */
+export function useEntitlement(): Entitlement {
+  const entitlement = useUserState((state) => state.entitlement);
+  if (!entitlement) throw new Error('useEntitlement requires a completed first sync');
+  return entitlement;
+}
+
+export function useIsRejected(recordId: string): boolean {
+  return useUserState((state) => state.rejections.some(({ id }) => id === recordId));
+}

@@ -1,0 +1,41 @@
+import { getApiErrorCode } from '../api/apiError';
+import { exchangeChanges } from '../api/sync';
+import { mergeDuplicatePantryItems } from '../domain/pantry';
+import type { UserStore } from '../store/userStore';
+import { applySyncResponse } from './applySyncResponse';
+import type { UserSession } from './userSession';
+
+/** Returns whether the server has another page. */
+async function syncPage(
+  { client, store }: UserSession,
+  getDeviceTimeMs: () => number,
+): Promise<boolean> {
+  const { revision, syncQueue } = store.getState();
+  const response = await exchangeChanges(client, { sinceRevision: revision, changes: syncQueue });
+  store.setState((state) =>
+    applySyncResponse(state, { sentChanges: syncQueue, response, deviceTimeMs: getDeviceTimeMs() }),
+  );
+  return response.hasMore;
+}
+
+/** Two phones can add the same ingredient before either has synced. */
+function mergePulledDuplicates(store: UserStore): void {
+  const { language } = store.getEditContext();
+  const edit = mergeDuplicatePantryItems(store.getState().records.pantryItems, language);
+  if (edit.deletedIds?.length) store.editRecords({ pantryItems: edit });
+}
+
+export async function syncRecords(
+  session: UserSession,
+  getDeviceTimeMs: () => number,
+): Promise<void> {
+  try {
+    let hasMore = true;
+    while (hasMore) hasMore = await syncPage(session, getDeviceTimeMs);
+  } catch (error) {
+    session.status.setState({ syncErrorCode: getApiErrorCode(error) });
+    throw error;
+  }
+  session.status.setState({ syncErrorCode: null });
+  mergePulledDuplicates(session.store);
+}

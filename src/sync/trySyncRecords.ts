@@ -1,0 +1,13 @@
+import { ApiError } from '../api/apiError';
+import type { UserSession } from './userSession';
+
+/** Returns whether the sync succeeded. The session's status holds the reason for a failure. */
+export async function trySyncRecords(session: UserSession): Promise<boolean> {
+  try {
+    await session.syncRecords();
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError) return false;
+    throw error;
+  }
+}
