@@ -34,6 +34,12 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // React Navigation reads the route types from an interface that only extends them.
+    files: ['src/navigation/routes.ts'],
+    rules: { '@typescript-eslint/no-empty-object-type': 'off' },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['**/*.test.{ts,tsx}'], rules: { 'import/no-restricted-paths': 'off' } },
   {
     files: ['src/**'],

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { radii, sizes } from '../theme/metrics';
+import { useColors } from '../theme/useColors';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  card: { background: 'card', foreground: 'text' },
+  tinted: { background: 'brandTint', foreground: 'brandText' },
+  primary: { background: 'brand', foreground: 'onBrand' },
+} satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+
+interface Props {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: number;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'card',
+  size = sizes.touchTarget,
+}: Props): ReactElement {
+  const colors = useColors();
+  const { background, foreground } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, { width: size, height: size, backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} size={22} color={foreground} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { spacing } from '../theme/metrics';
+import { createThemedStyles } from '../theme/useColors';
+import { AppText } from './AppText';
+
+interface Props {
+  title: string;
+  detail?: string;
+}
+
+export function SectionHeader({ title, detail }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.accent} />
+      <AppText role="heading" variant="section" style={styles.title}>
+        {title}
+      </AppText>
+      {detail ? (
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.detail}>
+          {detail}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
+  accent: { width: 4, height: 16, backgroundColor: colors.brand, transform: [{ skewX: '-10deg' }] },
+  title: { flexShrink: 1 },
+  detail: { flex: 1, minWidth: '20%', textAlign: 'right' },
+}));
