@@ -1,0 +1,5 @@
+import type { Photos } from '../../src/services/photos';
+
+export function createBrowserPhotos(devicePhotos: Photos): Photos {
+  return devicePhotos;
+}

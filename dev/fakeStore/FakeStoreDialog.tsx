@@ -1,0 +1,3 @@
+export function FakeStoreDialog(): null {
+  return null;
+}
