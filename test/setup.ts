@@ -18,3 +18,20 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
+
+// React Navigation's stack imports InteractionManager, which React Native reports as deprecated.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  default: (key: string, message: string) => {
+    if (key !== 'interaction-manager-deprecated') console.warn(message);
+  },
+}));
+
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
+});
+
+afterEach(() => {
+  consoleSpies.forEach((spy) => expect(spy).not.toHaveBeenCalled());
+});

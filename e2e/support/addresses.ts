@@ -1,0 +1,4 @@
+// Not the ports of `npm run dev`, so that both can run at once.
+export const API_PORT = 8100;
+export const APP_PORT = 8101;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;

@@ -1,0 +1,15 @@
+import type { Network } from '../../src/services/network';
+import { Emitter } from './emitter';
+
+export class FakeNetwork extends Emitter<boolean> implements Network {
+  private hasConnection = true;
+
+  async isConnected() {
+    return this.hasConnection;
+  }
+
+  setConnected(isConnected: boolean) {
+    this.hasConnection = isConnected;
+    this.emit(isConnected);
+  }
+}

@@ -1,0 +1,3 @@
+export class FakePhotos {
+  deleteDishPhotos = jest.fn(async (_userId: string) => {});
+}
