@@ -47,7 +47,7 @@ def post_once(url: str, api_key: str, body: dict[str, Any], deadline: float) -> 
         ) as response:
             check_status(response)
             return read_body(response, deadline)
-    except requests.ConnectionError as error:
+    except (requests.ConnectionError, requests.exceptions.ChunkedEncodingError) as error:
         message = f"The connection failed with {type(error).__name__}"
         raise TransientModelError(message, DEFAULT_RETRY_DELAY_SECONDS) from error
     except requests.RequestException as error:

@@ -1,5 +1,6 @@
 """Reduces a Pydantic schema to the JSON Schema subset that all chat-completions servers accept."""
 
+from functools import cache
 from typing import Any
 
 from pydantic import BaseModel
@@ -10,6 +11,7 @@ JsonSchema = dict[str, Any]
 BOUND_KEYWORDS = ["minimum", "maximum", "maxLength", "minItems", "maxItems"]
 
 
+@cache
 def build_portable_schema(model_class: type[BaseModel]) -> JsonSchema:
     schema = model_class.model_json_schema()
     return convert_node(schema, schema.get("$defs", {}))

@@ -1,9 +1,9 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
-from threepot.schemas.base import IngredientName, QuantityText, Schema, Timestamp
+from threepot.schemas.base import IngredientName, QuantityText, Schema, Timestamp, sanitize_text
 from threepot.schemas.locale import Language
 from threepot.schemas.preferences import Allergen
 
@@ -63,6 +63,11 @@ class RecipeIngredient(Schema):
     pantry_item_name: IngredientName | None = Field(
         description="The exact name of the pantry item that supplies this ingredient, or null."
     )
+
+    @field_validator("pantry_item_name", mode="before")
+    @classmethod
+    def convert_blank_to_none(cls, value: object) -> object:
+        return sanitize_text(value) or None
 
 
 class Recipe(Schema):

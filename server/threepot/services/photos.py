@@ -1,8 +1,9 @@
 """Checks an uploaded photo and prepares it for the model, in memory."""
 
+import struct
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from threepot.errors import ApiError
 from threepot.schemas.errors import ErrorCode
@@ -11,6 +12,15 @@ MAX_PHOTO_BYTES = 2 * 1024 * 1024
 MAX_EDGE_PIXELS = 1024
 JPEG_SIGNATURE = b"\xff\xd8"
 JPEG_QUALITY = 85
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def sanitize_photo(upload: bytes) -> bytes:
@@ -40,8 +50,18 @@ def decode_upright_image(jpeg: bytes) -> Image.Image:
         with Image.open(BytesIO(jpeg), formats=["JPEG"]) as image:
             if max(image.size) > MAX_EDGE_PIXELS:
                 raise ApiError(ErrorCode.PHOTO_TOO_LARGE, f"{size_message}, got {max(image.size)}")
-            return ImageOps.exif_transpose(image).convert("RGB")
-    except Image.DecompressionBombError as error:
+            return apply_orientation(image).convert("RGB")
+    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
         raise ApiError(ErrorCode.PHOTO_TOO_LARGE, size_message) from error
     except OSError as error:
         raise ApiError(ErrorCode.PHOTO_CORRUPT, "photo is truncated or corrupt") from error
+
+
+def apply_orientation(image: Image.Image) -> Image.Image:
+    # `ImageOps.exif_transpose` also rewrites the other tags, and raises if any is malformed.
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (IndexError, SyntaxError, struct.error):  # Pillow's errors for unreadable EXIF.
+        return image
+    transposition = TRANSPOSITION_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
