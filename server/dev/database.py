@@ -9,6 +9,7 @@ import psycopg
 from dotenv import load_dotenv
 from psycopg import sql
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 DEFAULT_DATABASE_URL = "postgresql:///threepot_dev"
 CONNECT_TIMEOUT_SECONDS = 5
@@ -61,10 +62,14 @@ def create_temporary_database() -> Iterator[str]:
 def exit_on_database_error() -> Iterator[None]:
     """Replace the traceback of a PostgreSQL set-up problem with one line that names the fix."""
     try:
+        url = make_url(get_database_url())
+    except ArgumentError:
+        raise SystemExit("DATABASE_URL must be postgresql://user:password@host/database") from None
+    try:
         yield
     except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
         reason = str(error).splitlines()[0].rpartition(": ")[2].strip()
         raise SystemExit(
-            f"Cannot use PostgreSQL at {make_url(get_database_url())} ({reason}). Start it, or "
-            "set DATABASE_URL in server/.env to a server and role that can create databases."
+            f"Cannot use PostgreSQL at {url} ({reason}). Start it, or set DATABASE_URL in "
+            "server/.env to a server and role that can create databases."
         ) from None

@@ -18,7 +18,7 @@
       <tr>
         <td style="padding: 24px; border-radius: 20px 20px 0 0; background: #00c896; color: #111">
           <div style="font-size: 26px; font-style: italic; font-weight: 800">Threepot</div>
-          <div style="font-size: 15px; line-height: 22px">
+          <div style="font-size: 13px; line-height: 19px">
             Three dinners from what you already have
           </div>
         </td>
@@ -38,7 +38,7 @@
       </tr>
       <tr>
         <td style="padding: 16px 24px; color: #57606f; font-size: 13px; line-height: 19px">
-          Didn’t ask for a code? You can ignore this e-mail. Nobody can sign in with your address
+          Didn’t ask for a code? You can ignore this message. Nobody can sign in with your address
           without it.
         </td>
       </tr>
