@@ -6,6 +6,10 @@ from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
+class InvalidSettingsError(SystemExit):
+    """Ends the process with its message and no traceback."""
+
+
 def check_url_scheme(url: SecretStr, schemes: list[str]) -> None:
     prefixes = tuple(f"{scheme}://" for scheme in schemes)
     if not url.get_secret_value().startswith(prefixes):
@@ -61,4 +65,4 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
             ": ".join([*(str(name).upper() for name in detail["loc"]), detail["msg"]])
             for detail in error.errors()
         ]
-        raise SystemExit("\n  ".join(["Invalid settings:", *lines])) from None
+        raise InvalidSettingsError("\n  ".join(["Invalid settings:", *lines])) from None
