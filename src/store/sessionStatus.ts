@@ -10,6 +10,8 @@ export interface SessionStatus {
   /** The stored state failed validation, so the user's data was downloaded again. */
   wasStorageReset: boolean;
   isGenerating: boolean;
+  /** Why the last generation failed, or null if it succeeded. */
+  generationErrorCode: ApiErrorCode | null;
 }
 
 export type SessionStatusStore = StoreApi<SessionStatus>;
@@ -20,5 +22,6 @@ export function createSessionStatusStore(): SessionStatusStore {
     hasStorageWriteFailed: false,
     wasStorageReset: false,
     isGenerating: false,
+    generationErrorCode: null,
   }));
 }
