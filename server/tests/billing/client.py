@@ -1,24 +1,11 @@
-from uuid import uuid4
-
+from tests.generations.client import generate_recipes
 from tests.sync.client import pull_page
 from threepot.services.subscriptions import refresh_due_subscriptions
 
 
-def post_generation(account):
-    body = {
-        "id": uuid4(),
-        "pantry": [{"name": "chicken", "quantityText": None, "isLeftover": False}],
-        "country": "ZA",
-        "currency": "ZAR",
-        "language": "en",
-    }
-    return account.client.post("/generations", json=body)
-
-
 def use_generations(account, generation_count):
     for _ in range(generation_count):
-        response = post_generation(account)
-        assert response.status_code == 200, response.text
+        generate_recipes(account)
 
 
 def get_entitlement(account):
@@ -34,10 +21,6 @@ def get_stored_entitlement(account):
 
 def get_quota(entitlement):
     return entitlement["plan"], entitlement["remainingCount"]
-
-
-def get_error(response):
-    return response.status_code, response.json.get("code")
 
 
 def run_refresh_job(app):

@@ -4,13 +4,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.billing.client import (
-    get_entitlement,
-    get_error,
-    get_quota,
-    post_generation,
-    use_generations,
-)
+from tests.billing.client import get_entitlement, get_quota, use_generations
+from tests.generations.client import get_error, post_generation
 from tests.subscriptions import PERIOD_DURATION, set_period_used, subscribe_account
 from threepot.errors import ApiError
 from threepot.models.generations import GenerationRow

@@ -4,13 +4,14 @@ from uuid import uuid4
 
 import pytest
 
-from tests.billing.client import get_error, get_quota
+from tests.billing.client import get_quota
 from tests.billing.stores.certificates import SigningChain, generate_p256_key
 from tests.billing.stores.fake_app_store import (
     ORIGINAL_TRANSACTION_ID,
     create_error_response,
     get_epoch_milliseconds,
 )
+from tests.generations.client import get_error
 from tests.subscriptions import PERIOD_DURATION, post_purchase, set_period_used
 from threepot.ports.purchase_verifier import SubscriptionState
 from threepot.schemas.entitlement import Plan, Store
