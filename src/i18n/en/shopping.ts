@@ -1,1 +1,29 @@
-export const shopping = {} as const;
+export const shopping = {
+  title: 'Shopping list',
+  eyebrow_zero: 'All done',
+  eyebrow_one: '{{count}} to buy',
+  eyebrow_other: '{{count}} to buy',
+  emptyTitle: 'Nothing to buy',
+  emptyMessage: 'Add something above, or open a recipe and add what’s missing.',
+  seeIdeas: 'See your ideas',
+  editItem: 'Edit {{name}}',
+  field: { label: 'Add something to buy', add: 'Add to list', duplicate: 'already listed' },
+  sheet: { editTitle: 'Edit item', aisle: 'Aisle' },
+  aisles: {
+    produce: 'Fruit & veg',
+    bakery: 'Bakery',
+    meat_fish: 'Meat & fish',
+    dairy: 'Dairy & eggs',
+    pantry: 'Cupboard',
+    spices: 'Spices',
+    frozen: 'Frozen',
+    other: 'Other',
+  },
+  result: {
+    merged: 'Merged with the {{names}} already on your list.',
+    limit_reached: 'Not added: {{names}}. Your list is full at 200 items.',
+    checkedOff: '{{name}} moved to Kitchen',
+    kitchenFull:
+      'Your kitchen is full at 200 items. Delete something there to make room for {{name}}.',
+  },
+} as const;
