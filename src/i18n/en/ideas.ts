@@ -1,1 +1,52 @@
-export const ideas = {} as const;
+export const ideas = {
+  getIdeas: 'Get 3 ideas',
+  getDifferentIdeas: 'Get 3 different ideas',
+  addIngredients: 'Add ingredients',
+  kitchenEmptied: 'Your kitchen is empty now. Add something to get ideas.',
+  title_zero: 'Ideas',
+  title_one: 'Your idea',
+  title_other: 'Your {{count}} ideas',
+  source_one: 'From 1 ingredient',
+  source_other: 'From {{count}} ingredients',
+  remaining_zero: 'No rounds left',
+  remaining_one: '1 round left',
+  remaining_other: '{{count}} rounds left',
+  earlierRounds: 'Earlier rounds',
+  ready: 'Your 3 ideas are ready',
+  empty: {
+    title: 'What’s for dinner?',
+    message:
+      'We’ll find three dishes in what you already have: the quickest, the most filling and something new.',
+  },
+  waiting: {
+    screenTitle: 'Thinking…',
+    title: 'Finding three dishes',
+    message: 'You can look around while you wait.',
+    button: 'Finding your ideas…',
+  },
+  failed: { title: 'No ideas this time' },
+  allSkipped: {
+    title: 'All three skipped',
+    message: 'We won’t offer them again, unless you unskip them under Saved.',
+  },
+  card: {
+    cost: 'about {{cost}} for {{servingCount}}',
+    haveShare: 'You have <bold>{{haveCount}} of {{totalCount}}</bold> ingredients',
+    percentage: '{{percentage}}%',
+    actionLabel: '{{action}} {{title}}',
+    open: 'Open',
+    skip: 'Skip',
+    skipped: 'Skipped. We won’t offer this dish again.',
+  },
+  leftovers: {
+    title: 'Still good?',
+    message_one: 'This leftover is more than three days old. If in doubt, throw it out.',
+    message_other: 'These leftovers are more than three days old. If in doubt, throw them out.',
+    added: 'Added {{date}}',
+    keep: 'Keep 3 more days',
+    keepLabel: 'Keep {{name}}',
+    remove: 'Remove',
+    removeLabel: 'Remove {{name}}',
+    confirm: 'Continue',
+  },
+} as const;
