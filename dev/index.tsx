@@ -7,6 +7,7 @@ import { App } from '../src/App';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 import type { Services } from '../src/services/services';
 import { adaptServicesToBrowser } from './browser/browserServices';
+import { enableTextAreaGrowth } from './browser/textAreaGrowth';
 import { fakeBilling } from './fakeStore/fakeBilling';
 import { FakeStoreDialog } from './fakeStore/FakeStoreDialog';
 
@@ -34,4 +35,5 @@ function DevApp(): ReactElement {
   );
 }
 
+if (isBrowser) enableTextAreaGrowth();
 registerRootComponent(DevApp);

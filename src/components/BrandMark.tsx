@@ -15,7 +15,7 @@ export function BrandMark({ size = 32 }: { size?: number }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { gap: size * 0.19 }]}>
       <Svg width={size} height={size} viewBox="0 0 32 32">
         <Path d={POT_PATH} fill={colors.text} />
         <Path d={STEAM_PATH} stroke={colors.text} strokeWidth={2.6} strokeLinecap="round" />
@@ -32,5 +32,5 @@ export function BrandMark({ size = 32 }: { size?: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -13,6 +13,8 @@ const VARIANTS = {
   primary: { background: 'brand', foreground: 'onBrand' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
+const DISABLED_COLORS = { background: 'muted', foreground: 'textSecondary' } as const;
+
 interface Props {
   icon: IconName;
   /** Read by screen readers. */
@@ -20,6 +22,7 @@ interface Props {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: number;
+  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -28,12 +31,14 @@ export function IconButton({
   onPress,
   variant = 'card',
   size = sizes.touchTarget,
+  isDisabled = false,
 }: Props): ReactElement {
   const colors = useColors();
-  const { background, foreground } = VARIANTS[variant];
+  const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, { width: size, height: size, backgroundColor: colors[background] }]}
     >

@@ -8,10 +8,17 @@ interface Props {
   label: string;
   query: string;
   onChangeQuery: (query: string) => void;
+  onSubmit?: () => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, query, onChangeQuery, autoFocus }: Props): ReactElement {
+export function SearchField({
+  label,
+  query,
+  onChangeQuery,
+  onSubmit,
+  autoFocus,
+}: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -20,6 +27,7 @@ export function SearchField({ label, query, onChangeQuery, autoFocus }: Props): 
       icon="search"
       value={query}
       onChangeText={onChangeQuery}
+      onSubmitEditing={onSubmit}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
