@@ -23,6 +23,8 @@ export const shopping = {
     merged: 'Merged with the {{names}} already on your list.',
     limit_reached: 'Not added: {{names}}. Your list is full at 200 items.',
     checkedOff: '{{name}} moved to Kitchen',
+    checkedOffTruncated:
+      '{{name}} moved to Kitchen. The quantity got too long, so we dropped its oldest part.',
     kitchenFull:
       'Your kitchen is full at 200 items. Delete something there to make room for {{name}}.',
   },

@@ -1,12 +1,23 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { CollapsingHeader } from '../../components/ingredients/CollapsingHeader';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { useRecords } from '../../session/useUserState';
+import { ShoppingField } from './ShoppingField';
+import { ShoppingList } from './ShoppingList';
 
 export function ShoppingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const count = useRecords('shoppingItems').length;
   return (
     <Screen>
-      <TabHeader eyebrow="Threepot" title="Shopping" />
+      <CollapsingHeader>
+        <TabHeader eyebrow={t('shopping.eyebrow', { count })} title={t('shopping.title')} />
+      </CollapsingHeader>
+      <ShoppingField />
+      <ShoppingList />
     </Screen>
   );
 }
