@@ -1,5 +1,5 @@
-import { isSameIngredient, parseName } from './ingredientName';
-import { isSameItem } from './pantryMatching';
+import { parseName } from './ingredientName';
+import { createItemLookup } from './pantryMatching';
 import { splitTerms } from './text';
 import type { Language, PantryItem, Recipe, RecipeIngredient } from './types';
 
@@ -29,6 +29,20 @@ function isStaple({ englishName }: RecipeIngredient): boolean {
   );
 }
 
+function createSupplyLookup(
+  pantryItems: readonly PantryItem[],
+  language: Language,
+): (ingredient: RecipeIngredient) => PantryItem | undefined {
+  const findSameItems = createItemLookup(pantryItems, language);
+  return (ingredient) => {
+    const namedItems = ingredient.pantryItemName
+      ? findSameItems({ name: ingredient.pantryItemName })
+      : [];
+    const items = namedItems.length > 0 ? namedItems : findSameItems(ingredient);
+    return items.find((item) => item.isLeftover) ?? items[0];
+  };
+}
+
 /**
  * Finds the item that the recipe names in `pantryItemName`, or else the same food. Of two such
  * items it returns the leftover, which should be used first.
@@ -38,15 +52,21 @@ export function findSupplyingItem(
   pantryItems: readonly PantryItem[],
   language: Language,
 ): PantryItem | undefined {
-  const { pantryItemName } = ingredient;
-  const namedItems = pantryItemName
-    ? pantryItems.filter((item) => isSameIngredient(item.name, pantryItemName, language))
-    : [];
-  const items =
-    namedItems.length > 0
-      ? namedItems
-      : pantryItems.filter((item) => isSameItem(item, ingredient, language));
-  return items.find((item) => item.isLeftover) ?? items[0];
+  return createSupplyLookup(pantryItems, language)(ingredient);
+}
+
+/** Counts the ingredients that are in the pantry or are plain water, salt or oil. */
+export function calculateHaveShare(
+  { ingredients, language }: Pick<Recipe, 'ingredients' | 'language'>,
+  pantryItems: readonly PantryItem[],
+): HaveShare {
+  const findItem = createSupplyLookup(pantryItems, language);
+  const haveCount = ingredients.filter(
+    (ingredient) => isStaple(ingredient) || findItem(ingredient),
+  ).length;
+  const totalCount = ingredients.length;
+  const percentage = totalCount === 0 ? 0 : Math.round((100 * haveCount) / totalCount);
+  return { haveCount, totalCount, percentage };
 }
 
 export function hasIngredient(
@@ -54,20 +74,5 @@ export function hasIngredient(
   pantryItems: readonly PantryItem[],
   language: Language,
 ): boolean {
-  return isStaple(ingredient) || findSupplyingItem(ingredient, pantryItems, language) !== undefined;
-}
-
-export function calculateHaveShare(
-  { ingredients, language }: Pick<Recipe, 'ingredients' | 'language'>,
-  pantryItems: readonly PantryItem[],
-): HaveShare {
-  const haveCount = ingredients.filter((ingredient) =>
-    hasIngredient(ingredient, pantryItems, language),
-  ).length;
-  const totalCount = ingredients.length;
-  return {
-    haveCount,
-    totalCount,
-    percentage: totalCount === 0 ? 0 : Math.round((100 * haveCount) / totalCount),
-  };
+  return calculateHaveShare({ ingredients: [ingredient], language }, pantryItems).haveCount === 1;
 }

@@ -61,3 +61,22 @@ export function isSameIngredient(
     );
   });
 }
+
+/** Indexes `values` by name. The result finds those that `isSameIngredient` matches to a name. */
+export function createNameLookup<Value>(
+  values: readonly Value[],
+  getName: (value: Value) => string,
+  language: Language,
+): (name: string) => Value[] {
+  const valuesByInitials = new Map<string, Value[]>();
+  for (const value of values) {
+    const { initials } = parseName(getName(value));
+    const bucket = valuesByInitials.get(initials);
+    if (bucket) bucket.push(value);
+    else valuesByInitials.set(initials, [value]);
+  }
+  return (name) =>
+    (valuesByInitials.get(parseName(name).initials) ?? []).filter((value) =>
+      isSameIngredient(getName(value), name, language),
+    );
+}

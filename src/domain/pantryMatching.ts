@@ -1,5 +1,5 @@
 import { getEnglishName, type NamedItem } from './catalogue';
-import { isSameIngredient } from './ingredientName';
+import { createNameLookup, isSameIngredient } from './ingredientName';
 import type { Language } from './types';
 
 type MatchableItem = NamedItem & { isLeftover: boolean };
@@ -10,6 +10,7 @@ function resolveEnglishName({ name, englishName }: NamedItem, language: Language
   return getEnglishName(name, language) ?? name;
 }
 
+/** Whether two items are one food, by `name` or by English name. */
 export function isSameItem(first: NamedItem, second: NamedItem, language: Language): boolean {
   return (
     isSameIngredient(first.name, second.name, language) ||
@@ -19,6 +20,25 @@ export function isSameItem(first: NamedItem, second: NamedItem, language: Langua
       'en',
     )
   );
+}
+
+/** Indexes `items` for many searches. The result finds those that `isSameItem` matches. */
+export function createItemLookup<Item extends NamedItem>(
+  items: readonly Item[],
+  language: Language,
+): (entry: NamedItem) => Item[] {
+  const findByName = createNameLookup(items, ({ name }) => name, language);
+  const findByEnglishName = createNameLookup(
+    items,
+    (item) => resolveEnglishName(item, language),
+    'en',
+  );
+  return (entry) => [
+    ...new Set([
+      ...findByName(entry.name),
+      ...findByEnglishName(resolveEnglishName(entry, language)),
+    ]),
+  ];
 }
 
 /** Finds the item that `entry` would merge into. A leftover matches only a leftover. */

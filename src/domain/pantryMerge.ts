@@ -1,5 +1,5 @@
 import { concatenateQuantities } from './pantryLimits';
-import { findPantryItem } from './pantryMatching';
+import { createItemLookup, findPantryItem } from './pantryMatching';
 import type { CollectionEdit, Draft, Language, PantryItem } from './types';
 
 export type PantryDraft = Draft<PantryItem>;
@@ -46,11 +46,15 @@ export function mergeDuplicatePantryItems(
   items: readonly PantryItem[],
   language: Language,
 ): CollectionEdit<PantryItem> {
-  const sortedItems = items.map(convertToDraft).sort(compareByAge);
-  const uniqueItems = mergeIntoEarlierItems(sortedItems, language);
+  const findSameItems = createItemLookup(items, language);
+  const candidates = items
+    .filter((item) => findSameItems(item).length > 1)
+    .map(convertToDraft)
+    .sort(compareByAge);
+  const uniqueItems = mergeIntoEarlierItems(candidates, language);
   const remainingIds = new Set(uniqueItems.map((item) => item.id));
   return {
-    upserts: uniqueItems.filter((item) => !sortedItems.includes(item)),
-    deletedIds: sortedItems.map((item) => item.id).filter((id) => !remainingIds.has(id)),
+    upserts: uniqueItems.filter((item) => !candidates.includes(item)),
+    deletedIds: candidates.map((item) => item.id).filter((id) => !remainingIds.has(id)),
   };
 }

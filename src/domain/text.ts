@@ -3,7 +3,8 @@ const WHITE_SPACE = /\p{White_Space}/gu;
 // U+FFFC is left by iOS dictation; U+2800 and U+3164 are the blanks of chat apps.
 const INVISIBLE_CHARACTER = /(?![\u200C\u200D])[\p{Cc}\p{Cf}\p{Cs}\uFFFC\u2800\u3164]/gu;
 // ZWNJ and ZWJ shape Persian, Indic and emoji sequences, and nothing after Latin text or a space.
-const STRAY_JOINERS = /(^|[ -~\p{Script=Latin}])[\u200C\u200D]+/gu;
+const JOINER = /[\u200C\u200D]/g;
+const MARKED_LATIN_CHARACTER = /(?:^|[ -~\p{Script=Latin}])[\p{M}\p{Cf}]+/gu;
 
 const DIGIT = /\p{Nd}/u;
 const NON_ASCII_DIGIT = /(?![0-9])\p{Nd}/gu;
@@ -50,7 +51,7 @@ export function sanitizeText(text: string): string {
   return text
     .replace(WHITE_SPACE, ' ')
     .replace(INVISIBLE_CHARACTER, '')
-    .replace(STRAY_JOINERS, '$1')
+    .replace(MARKED_LATIN_CHARACTER, (sequence) => sequence.replace(JOINER, ''))
     .replace(/ {2,}/g, ' ')
     .trim()
     .normalize('NFC');

@@ -1,8 +1,8 @@
+import { createNameLookup } from '../ingredientName';
 import { memoize } from '../memoize';
 import type { Language } from '../types';
 import { getFoodNames } from './aliases';
 import { FOODS } from './foods';
-import { createNameLookup } from './nameLookup';
 import type { Food } from './types';
 
 const foods: Food[] = Object.entries(FOODS).map(([englishName, kind]) => ({
@@ -10,14 +10,13 @@ const foods: Food[] = Object.entries(FOODS).map(([englishName, kind]) => ({
   ...kind,
 }));
 
-const getFoodLookup = memoize((language: Language) =>
-  createNameLookup(
-    foods.flatMap((food) =>
-      getFoodNames(food.englishName, language).map((name) => ({ name, value: food })),
-    ),
-    language,
-  ),
-);
+const getFoodLookup = memoize((language: Language) => {
+  const aliases = foods.flatMap((food) =>
+    getFoodNames(food.englishName, language).map((name) => ({ name, food })),
+  );
+  const findAliases = createNameLookup(aliases, ({ name }) => name, language);
+  return memoize((name: string) => findAliases(name)[0]?.food);
+});
 
 /** As `findFood`, without English names. */
 export function findLocalFood(name: string, language: Language): Food | undefined {

@@ -1,9 +1,8 @@
-import { parseName } from '../ingredientName';
+import { createNameLookup, parseName } from '../ingredientName';
 import { splitTerms } from '../text';
 import type { Language } from '../types';
 import { CATALOGUE_LANGUAGES } from './aliases';
 import { findFood, findLocalFood } from './foodLookup';
-import { createNameLookup } from './nameLookup';
 import { RELATED_NAMES } from './relatedNames';
 import type { FoodKind } from './types';
 
@@ -16,15 +15,16 @@ const QUALIFIER_START = /[,:(]| (?:-|in|with|without|for|from|on|mit|met) /i;
 
 /** Parts that leave the food what it is: "hake fillets" are hake. */
 const PART_NOUNS = new Set(
-  splitTerms(`breast, breasts, chunks, cubes, fillet, fillets, florets, leaves, leg, legs, loin,
-    pieces, shank, shanks, sheets, shoulder, slices, stalks, steak, steaks, stick, sticks, strips,
-    thighs, wedges, zest`),
+  splitTerms(`breast, breasts, caps, chunks, cubes, fillet, fillets, florets, halves, kernels,
+    leaves, leg, legs, loin, meat, pieces, shank, shanks, sheets, shoulder, slices, stalks, steak,
+    steaks, stick, sticks, strips, thighs, tips, wedges, zest`),
 );
 
-const findRelatedKind = createNameLookup<FoodKind>(
-  RELATED_NAMES.flatMap(({ names, ...value }) =>
-    splitTerms(names).map((name) => ({ name, value })),
+const findRelatedKinds = createNameLookup(
+  RELATED_NAMES.flatMap(({ names, ...kind }) =>
+    splitTerms(names).map((name) => ({ name, ...kind })),
   ),
+  ({ name }) => name,
   'en',
 );
 
@@ -32,7 +32,9 @@ function findKindOfWords(words: string[], language: Language): FoodKind | undefi
   const isHeadFirst = HEAD_FIRST_LANGUAGES.includes(language);
   const findKind = (wordCount: number): FoodKind | undefined => {
     const head = (isHeadFirst ? words.slice(0, wordCount) : words.slice(-wordCount)).join(' ');
-    return findLocalFood(head, language) ?? (language === 'en' ? findRelatedKind(head) : undefined);
+    return (
+      findLocalFood(head, language) ?? (language === 'en' ? findRelatedKinds(head)[0] : undefined)
+    );
   };
   const compoundKind = COMPOUND_WORD_COUNTS.map(findKind).find(Boolean);
   const isPart = PART_NOUNS.has(words.at(-1) ?? '');

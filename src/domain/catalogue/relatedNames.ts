@@ -29,13 +29,14 @@ export const RELATED_NAMES: (FoodKind & { names: string })[] = [
   {
     category: 'meat_fish',
     illustration: 'meat',
-    names: 'brisket, burger, chop, meatball, patty, rump, sirloin, veal, venison',
+    names: `brisket, burger, chop, droëwors, gammon, meatball, pancetta, pastrami, patty,
+      pepperoni, prosciutto, rump, sirloin, veal, venison`,
   },
   {
     category: 'meat_fish',
     illustration: 'fish',
     names: `bass, bream, catfish, haddock, halibut, herring, kingklip, kipper, plaice, sole,
-      tilapia, trout, yellowtail, fish cake, fish egg`,
+      mullet, snapper, swordfish, tilapia, trout, yellowtail, fish cake, fish egg`,
   },
   { category: 'meat_fish', illustration: 'shrimp', names: 'seafood' },
   {
@@ -48,8 +49,10 @@ export const RELATED_NAMES: (FoodKind & { names: string })[] = [
     illustration: 'cheese',
     names: 'brie, camembert, edam, emmental, gruyère, halloumi, mascarpone, pecorino',
   },
+  { category: 'dairy', names: 'crème fraîche, creme fraiche, kefir' },
   { category: 'dairy', illustration: 'butter', names: 'ghee' },
   { category: 'dairy', illustration: 'egg', names: 'egg white, yolk' },
+  { category: 'bakery', illustration: 'flatbread', names: 'flatbread' },
   { category: 'bakery', illustration: 'bread', names: 'ciabatta, sourdough, toast' },
   {
     category: 'bakery',
@@ -57,10 +60,10 @@ export const RELATED_NAMES: (FoodKind & { names: string })[] = [
   },
   {
     category: 'pantry',
-    names: `broth, dressing, essence, extract, gravy, jelly, marmalade, mix, nut, paste,
-      puree, purée, relish, sauce, seed, spread, stock, apple butter, cashew butter,
-      cocoa butter, nut butter, seed butter, salad cream, jelly bean, custard powder, milk powder,
-      soup powder, rice cake, rose water`,
+    names: `broth, cracker, crisp, dressing, essence, extract, gelatine, gravy, jelly, marmalade,
+      mix, nut, paste, puree, purée, relish, salsa, sauce, seed, spread, stock, vinaigrette,
+      apple butter, cashew butter, cocoa butter, hazelnut butter, nut butter, seed butter,
+      salad cream, jelly bean, custard powder, milk powder, soup powder, rice cake, rose water`,
   },
   {
     category: 'pantry',

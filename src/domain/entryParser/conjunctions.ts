@@ -1,6 +1,7 @@
 import { isKnownFood } from '../catalogue';
-import { isFullMatch, isMatchAt, matchTerm } from './matchers';
+import { isFullMatch, isMatchAt, matchSequence, matchTerm } from './matchers';
 import { extractQuantity } from './quantity';
+import { wordEnd } from './quantityGrammar';
 import { splitTokens } from './separators';
 import { joinTokens, type Token } from './tokens';
 import { CONJUNCTIONS, PREPOSITIONAL_PHRASES } from './vocabulary/functionWords';
@@ -10,7 +11,7 @@ import { ADJECTIVES, CONJOINED_NAMES, DESCRIPTIONS } from './vocabulary/names';
 const CONTEXT_TOKEN_COUNT = 12;
 const HIRAGANA = /^[ぁ-ゖ]/;
 
-const conjunction = matchTerm(CONJUNCTIONS);
+const conjunction = matchSequence(matchTerm(CONJUNCTIONS), wordEnd);
 const prepositionalPhrase = matchTerm(PREPOSITIONAL_PHRASES);
 const conjoinedName = matchTerm(CONJOINED_NAMES);
 const adjective = matchTerm(ADJECTIVES, DESCRIPTIONS);

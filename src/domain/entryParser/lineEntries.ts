@@ -1,5 +1,6 @@
 import { findFood } from '../catalogue';
 import type { IngredientEntry } from '../ingredientEntry';
+import { memoize } from '../memoize';
 import { removeLeftoverMarker } from './leftover';
 import { isFullMatch, matchAny, matchRepeated, matchTerm } from './matchers';
 import { splitPhrases } from './phrases';
@@ -67,7 +68,7 @@ function completeEntry({ name, quantityText, isLeftover, phrase }: PartialEntry)
     : { name: joinTokens(phrase), quantityText: null, isLeftover };
 }
 
-export function parseLineEntries(line: string): IngredientEntry[] {
+export const parseLineEntries = memoize((line: string): IngredientEntry[] => {
   const entries: PartialEntry[] = [];
   for (const entry of joinUnitCells(splitPhrases(line)).map(parsePhrase)) {
     const previousEntry = entries.at(-1);
@@ -76,4 +77,4 @@ export function parseLineEntries(line: string): IngredientEntry[] {
     else entries.push(entry);
   }
   return entries.map(completeEntry);
-}
+});

@@ -18,6 +18,7 @@ const CHAT_PREFIXES = [
   /^[^,]{1,40}, \[[^\]]{0,24}\p{Nd}:\p{Nd}{2}[^\]]{0,10}\]:?/u,
 ];
 
+const CODE_FENCE = /^```\w*$/;
 const LINK = /https?:\/\/\S+/g;
 const EMPHASIS = /(?<![\p{L}\p{N}])(\*{1,2}|_{1,2}|~{1,2}|`)(?! )([^*_~`]{1,200})(?<! )\1/gu;
 
@@ -32,7 +33,7 @@ const NUMBERINGS = [
   /^\p{Nd}{1,3}(?:\.?[)）、]|[.．।](?!\p{Nd}))/u,
   /^[a-z][.)] |^[一二三四五六七八九十]{1,3}、/,
 ];
-const INLINE_NUMBERING = / \p{Nd}{1,3}[.)](?= )/gu;
+const INLINE_NUMBERING = / \p{Nd}{1,3}[.)）](?= |\p{L})/gu;
 // "1 - eggs" and "(1) eggs" are numbering only in a run that counts from 1, and else a quantity.
 const AMBIGUOUS_NUMBERING = /^[(（]?(\p{Nd}{1,3}) ?[\p{Pd}:)）](?!\p{Nd})/u;
 
@@ -40,6 +41,7 @@ function removeMarkup(rawLine: string): string {
   const line = sanitizeText(rawLine.replace(/\t/g, ' | ')).replace(/^(?:\| ?)+/, '');
   const message = CHAT_PREFIXES.reduce((text, prefix) => text.replace(prefix, ''), line);
   return message
+    .replace(CODE_FENCE, '')
     .replace(LINK, '')
     .replace(EMPHASIS, '$2')
     .replace(CHECKBOX, '•')
@@ -49,6 +51,7 @@ function removeMarkup(rawLine: string): string {
 
 /** A single-line field replaces the line breaks of a pasted list with spaces. */
 function restoreInlineBullets(line: string): string {
+  if (NUMBERINGS.some((pattern) => pattern.test(line))) return line.replace(INLINE_NUMBERING, ' •');
   const bulletCount = (line.match(INLINE_BULLET)?.length ?? 0) + Number(BULLET.test(line));
   return bulletCount > 1 && !line.includes(', ') ? line.replace(INLINE_BULLET, ' • ') : line;
 }
@@ -67,8 +70,7 @@ function removeListMarker(
 ): Omit<Line, 'isAfterBlankLine'> {
   const numbering = numberingPatterns.find((pattern) => pattern.test(line));
   if (!numbering) return { text: line, hasListMarker: BULLET.test(line) };
-  const text = line.replace(numbering, '').replace(INLINE_NUMBERING, ' •').trim();
-  return { text, hasListMarker: true };
+  return { text: line.replace(numbering, '').trim(), hasListMarker: true };
 }
 
 /** Splits text into non-blank lines and removes what notes and chat apps add. Bullet symbols stay. */

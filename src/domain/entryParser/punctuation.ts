@@ -1,7 +1,7 @@
 import type { Token } from './tokens';
 
 // The key of a symbol such as "㎏" consists of letters.
-const MEANINGFUL_SYMBOL = /^[%٪®°\p{L}]/u;
+const MEANINGFUL_SYMBOL = /^[%٪®°\p{Sc}\p{L}]/u;
 const APPROXIMATION_SIGN = /^[~±≈]/;
 
 const ENCLOSING_PAIRS = ['()', '[]', '""', '“”', '„“', '«»', '「」'];

@@ -16,6 +16,7 @@ import {
   wordEnd,
 } from './quantityGrammar';
 import { joinTokens, type Token } from './tokens';
+import { NAME_CONTINUATIONS } from './vocabulary/names';
 import { NUMBER_LABELS } from './vocabulary/numbers';
 
 interface QuantitySplit {
@@ -27,7 +28,7 @@ const NAME_DELIMITER = /^[\p{Pd}:=([,]/u;
 const LATIN_CODE_PREFIX = /^[a-z]{1,2}$/;
 
 const numberLabel = matchSequence(
-  matchTerm(NUMBER_LABELS),
+  matchTerm(NUMBER_LABELS, NAME_CONTINUATIONS),
   matchOptional(matchTerm({ symbols: '-' })),
 );
 const nameLink = matchOptional(matchSequence(matchAny(partitive, article), wordEnd));
@@ -44,7 +45,7 @@ function extractLeadingQuantity(phrase: Token[]): QuantitySplit {
 }
 
 /** Whether the number at `index` belongs to the words before it: "V8", "omega 3", "no. 5". */
-function continuesName(phrase: Token[], index: number): boolean {
+export function continuesName(phrase: Token[], index: number): boolean {
   const isCode =
     !phrase[index]?.hasSpaceBefore && LATIN_CODE_PREFIX.test(phrase[index - 1]?.key ?? '');
   return isCode || [1, 2].some((length) => numberLabel(phrase, index - length) === index);

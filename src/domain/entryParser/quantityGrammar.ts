@@ -14,6 +14,7 @@ import { NUMBERED_ATTRIBUTES, QUANTITY_LIKE_NAMES } from './vocabulary/names';
 import {
   APPROXIMATIONS,
   MULTIPLICATION_SIGNS,
+  NUMBER_CONCORDS,
   NUMBER_LINKS,
   NUMBER_WORDS,
   VAGUE_AMOUNTS,
@@ -43,6 +44,7 @@ export const wordEnd = matchNot(matchSequence(hyphen, attachedText));
 const unitEnd = matchSequence(wordEnd, matchOptional(fullStop));
 
 const times = matchSequence(matchTerm(MULTIPLICATION_SIGNS), wordEnd);
+const concord = matchTerm(NUMBER_CONCORDS);
 const approximation = matchSequence(matchTerm(APPROXIMATIONS), matchOptional(fullStop));
 const modifiers = matchRepeated(matchTerm(UNIT_MODIFIERS));
 
@@ -95,6 +97,7 @@ const spelledAmountWithUnit = matchAny(
 
 export const spelledAmount = matchAny(
   spelledAmountWithUnit,
+  matchSequence(article, size),
   matchSequence(spelledNumber, wordEnd, matchNot(attachedText), matchOptional(size)),
 );
 
@@ -110,9 +113,9 @@ const impliedAmount = matchAny(
   matchSequence(unit, matchAhead(partitive)),
 );
 
-/** The second number of "1 1/2", "4 to 5" or "2 x 400g" */
+/** The second number of "1 1/2", "4 to 5", "2 x 400g" or "a tray of 30" */
 const linkedAmount = matchSequence(
-  matchOptional(matchAny(matchTerm(NUMBER_LINKS), times)),
+  matchOptional(matchAny(matchTerm(NUMBER_LINKS), times, partitive)),
   matchAny(numericAmount, spelledAmount),
 );
 
@@ -134,7 +137,10 @@ const furtherAmounts = matchRepeated(matchAny(linkedAmount, bracketedAmount, fra
 /** A quantity that is safe to recognize in the middle of text: it has digits or a unit. */
 export const explicitQuantity = matchSequence(
   matchOptional(approximation),
-  matchAny(matchSequence(matchOptional(times), numericAmount), spelledAmountWithUnit),
+  matchAny(
+    matchSequence(matchOptional(matchAny(times, concord)), numericAmount),
+    spelledAmountWithUnit,
+  ),
   furtherAmounts,
 );
 
@@ -147,9 +153,5 @@ export const quantity = matchAny(
   ),
 );
 
-/** "kilo 2", the word order of Swahili, Hausa and Italian lists */
-export const unitFirstQuantity = matchSequence(
-  matchNot(matchToken(({ key }) => key === 'c')),
-  measure,
-  digits,
-);
+/** "kilo 2", the word order of Swahili, Hausa and Italian lists, but not "vitamin C 500" */
+export const unitFirstQuantity = matchSequence(matchNot(matchTerm({ en: 'c' })), measure, digits);

@@ -62,13 +62,17 @@ function isListTitle(line: Line, [firstLine, secondLine]: Line[]): boolean {
   );
 }
 
+/** "Shopping list", or a header row such as "Item | Qty | Price". */
+function hasHeadingWords({ text }: Line): boolean {
+  const phrases = splitPhrases(text);
+  const headingCount = phrases.filter((phrase) => isFullMatch(heading, phrase)).length;
+  return headingCount > phrases.length / 2 && !phrases.some(isFoodPhrase);
+}
+
 function isHeadingLine(line: Line, nextLines: Line[]): boolean {
   const [nextLine] = nextLines;
   if (!nextLine) return false;
-  const phrases = splitPhrases(line.text);
-  const isKnownHeading =
-    phrases.length > 0 && phrases.every((phrase) => isFullMatch(heading, phrase));
-  return isKnownHeading || hasHeadingMarkup(line, nextLine) || isListTitle(line, nextLines);
+  return hasHeadingWords(line) || hasHeadingMarkup(line, nextLine) || isListTitle(line, nextLines);
 }
 
 /** Splits "Fridge: eggs" and "Thandi: eggs", but not "eggs: 6" or "milk: full cream". */

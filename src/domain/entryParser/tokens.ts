@@ -20,8 +20,8 @@ const TOKEN_PATTERNS: { kind: TokenKind; pattern: RegExp }[] = [
     kind: 'word',
     pattern: /(?:(?![\u0E00-\u0E7F\u3005-\u30FF\u3400-\u9FFF])\p{L}[\p{M}\p{Cf}]*)+/uy,
   },
-  // The Afrikaans article.
-  { kind: 'word', pattern: /^['‘’]n$/y },
+  // The Afrikaans article, and the apostrophe that changes the sound of a Hebrew letter.
+  { kind: 'word', pattern: /^['‘’]n$|(?<=[\u05D0-\u05EA])['’\u05F3]/y },
   { kind: 'emoji', pattern: /[\d#*]\uFE0F?\u20E3|\p{Regional_Indicator}/uy },
   {
     kind: 'emoji',

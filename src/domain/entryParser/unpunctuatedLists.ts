@@ -2,11 +2,11 @@ import pluralize from 'pluralize';
 
 import { findFood } from '../catalogue';
 import { isMatchAt, matchTerm } from './matchers';
-import { matchTrailingQuantity } from './quantity';
+import { continuesName, matchTrailingQuantity } from './quantity';
 import { quantity, spelledAmount } from './quantityGrammar';
 import { matchBrackets } from './separators';
 import { hasLetters, joinTokens, type Token } from './tokens';
-import { NAME_CONTINUATIONS, PRODUCT_NOUNS } from './vocabulary/names';
+import { PRODUCT_NOUNS } from './vocabulary/names';
 
 interface Span {
   start: number;
@@ -17,7 +17,6 @@ const FOOD_WORD_COUNTS = [3, 2, 1];
 /** The most foods that one name plausibly strings together: "lemon garlic butter". */
 const MAX_COMPOUND_FOOD_COUNT = 3;
 
-const nameContinuation = matchTerm(NAME_CONTINUATIONS);
 const productNoun = matchTerm(PRODUCT_NOUNS);
 
 function splitAtIndexes(tokens: Token[], indexes: number[]): Token[][] {
@@ -53,9 +52,7 @@ export function splitAtQuantities(phrase: Token[]): Token[][] {
   const spans = findQuantitySpans(phrase, (leadingEnd ?? 0) + 1);
   const innerSpans = spans.filter(({ end }) => hasLetters(phrase[end]));
   if (leadingEnd !== null) {
-    const itemSpans = innerSpans.filter(
-      ({ start }) => !isMatchAt(nameContinuation, phrase, start - 1),
-    );
+    const itemSpans = innerSpans.filter(({ start }) => !continuesName(phrase, start));
     return splitAtIndexes(
       phrase,
       itemSpans.map(({ start }) => start),

@@ -58,7 +58,7 @@ export const PREPOSITIONAL_PHRASES: Vocabulary = {
 export const LEADING_FILLERS: Vocabulary = {
   en: `and, &, also, plus, then, some, i have, i have got, i've got, i got, i also have,
     we have, we have got, we've got, there is, there's, there are, i need, we need, need, buy,
-    please, please buy, please get`,
+    get, please, can you, could you`,
   af: 'ek het, ons het',
   de: 'und, ich habe, wir haben, noch',
   es: 'y, tengo, tenemos',

@@ -2,7 +2,7 @@ import type { Vocabulary } from '../matchers';
 
 /** Names, or their first words, that start like a quantity. */
 export const QUANTITY_LIKE_NAMES: Vocabulary = {
-  en: `7 up, seven up, 5 alive, 100 plus, 1000 island, 3 musketeers, three musketeers, 2 in 1,
+  en: `7 up, seven up, 5 alive, 100 plus, 80/20, 85/15, 90/10, 93/7, 1000 island, 3 musketeers, three musketeers, 2 in 1,
     3 in 1, 3 bean, three bean, 4 bean, four bean, 5 bean, five bean, 15 bean, three cheese,
     four cheese, 3 cheese pizza, 4 cheese pizza, 100s and 1000s, half and half, half & half,
     half fat, half cream, quarter pounder, quarter pounders, a little gem, a 1 sauce, bar one,
@@ -10,22 +10,24 @@ export const QUANTITY_LIKE_NAMES: Vocabulary = {
     glass noodles, gram flour, pak choi, pak choy, pot noodle, pot noodles, pot pie, pot roast,
     pot stickers, pound cake, st. louis, stem ginger, strip steak, strip steaks`,
   es: 'tres leches, cuatro quesos',
-  fr: 'quatre épices, quatre quarts, quatre-quarts, 4 épices, 5 baies, demi glace',
-  it: 'quattro formaggi',
+  fr: `quatre épices, quatre quarts, quatre-quarts, 4 épices, 5 baies, demi glace,
+    cube de bouillon, cubes de bouillon, gousse de vanille, gousses de vanille`,
+  it: 'quattro formaggi, fette biscottate',
   ja: '片栗粉, 三つ葉, 本みりん, 八丁味噌',
   th: 'หัวหอม, หัวไชเท้า, ลูกชิ้น',
+  vi: 'củ cải, củ dền, trái cây',
   'zh-Hans': '包子, 包菜, 三杯鸡, 三杯雞, 13香',
 };
 
 /** A number before one of these describes the food: "2 minute noodles", "70% chocolate". */
 export const NUMBERED_ATTRIBUTES: Vocabulary = {
   symbols: '%, ٪, °, ", ”',
-  en: 'percent, per cent, min, minute, day, month, year, grain, seed bread, spice',
+  en: 'percent, per cent, min, minute, day, month, year, grain, seasons, seed bread, spice',
   af: 'minuut, persent',
   de: 'minuten, korn, prozent',
 };
 
-/** A quantity after one of these does not start a new item: "1 chicken cut into 8 pieces". */
+/** A quantity after one of these is part of the name: "1 chicken cut into 8 pieces". */
 export const NAME_CONTINUATIONS: Vocabulary = {
   en: 'of, in, into, for, from, or, with',
   de: 'für, mit, oder, von',
@@ -65,6 +67,6 @@ export const DESCRIPTIONS: Vocabulary = {
     deseeded, diced, divided, drained, dried, finely, fresh, freshly, frozen, grated, ground, halved,
     large, lightly, mashed, medium, melted, minced, open, opened, optional, peeled, pitted,
     quartered, raw, rinsed, ripe, roasted, roughly, seeded, shredded, sifted, skinless, sliced,
-    small, softened, thawed, thinly, tinned, toasted, trimmed, unopened, washed, for frying,
+    small, softened, thawed, thinly, tinned, toasted, trimmed, unopened, washed, bone in, skin on, for frying,
     for garnish, for serving, to serve, to taste, at room temperature`,
 };

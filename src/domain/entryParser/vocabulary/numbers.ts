@@ -65,9 +65,14 @@ export const NUMBER_LINKS: Vocabulary = {
   pt: 'e',
 };
 
+/** The prefix that joins digits to a noun in the Nguni languages: "amaqanda ayi-6". */
+export const NUMBER_CONCORDS: Vocabulary = {
+  zu: 'ayi-, angu-, awu-, ama-, eziyi-, ezingu-, ezi-, oyi-, ongu-, eyi-, engu-',
+};
+
 /** A number after one of these is part of the name: "omega 3", "flour type 405". */
 export const NUMBER_LABELS: Vocabulary = {
-  symbols: '#, °, №',
+  symbols: '#, °, №, $, €, £',
   en: 'no, no., number, type, size, grade, omega, heinz',
   de: 'nr, nr., typ',
   it: 'n, n., tipo',
