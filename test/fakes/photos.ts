@@ -14,6 +14,10 @@ export const CAMERA_TEST_ID = 'camera';
 export const CAMERA_PHOTO_URI = 'file:///cache/camera.jpg';
 export const GALLERY_PHOTO_URI = 'file:///cache/gallery.heic';
 
+export function getConvertedPhotoUri(index: number) {
+  return `file:///cache/converted-${index}.jpg`;
+}
+
 function createCameraView(camera: CameraHandle) {
   return function FakeCameraView({ ref, ...props }: CameraViewProps & { ref: Ref<CameraHandle> }) {
     const { onCameraReady } = props;
@@ -27,6 +31,7 @@ export class FakePhotos implements Photos {
   permission: CameraPermission = { status: 'granted', canAskAgain: true };
   /** The keys have the form `userId/fileName`. */
   readonly dishPhotos = new Map<string, DishPhotoContent>();
+  private conversionCount = 0;
 
   takePictureAsync = jest.fn(async () => ({ uri: CAMERA_PHOTO_URI }));
   CameraView = createCameraView(this);
@@ -37,8 +42,8 @@ export class FakePhotos implements Photos {
   });
 
   pickPhoto = jest.fn(async (): Promise<string | null> => GALLERY_PHOTO_URI);
-  convertPhoto = jest.fn(
-    async (sourceUri: string, { maxLongEdge }: PhotoFormat) => `${sourceUri}.${maxLongEdge}.jpg`,
+  convertPhoto = jest.fn(async (_sourceUri: string, _format: PhotoFormat) =>
+    getConvertedPhotoUri(this.conversionCount++),
   );
   deleteTemporaryPhotos = jest.fn(async () => {});
   createUploadPart = jest.fn(async (jpegUri: string) => new Blob([jpegUri]));
