@@ -7,6 +7,9 @@ from threepot.extensions import db
 from threepot.models.users import UserRow
 from threepot.services.sessions import create_session_token
 
+# No account has this id, so any account can restore a purchase that carries it.
+DELETED_ACCOUNT_ID = UUID("00000000-0000-4000-8000-000000000000")
+
 
 @dataclass
 class Account:

@@ -7,7 +7,7 @@ from functools import partial
 import pytest
 
 from dev.query_log import observe_queries
-from tests.accounts import create_account
+from tests.accounts import DELETED_ACCOUNT_ID, create_account
 from tests.billing.client import get_entitlement, get_quota, get_stored_entitlement, run_refresh_job
 from tests.generations.client import get_error, post_generation
 from tests.subscriptions import (
@@ -109,7 +109,7 @@ def test_concurrent_submissions_save_purchase_once(account, purchase_verifiers):
 
 
 def test_concurrent_restores_give_subscription_one_owner(app, purchase_verifiers):
-    purchase = FakeSubscription(purchase_verifiers, None, Plan.HOME)
+    purchase = FakeSubscription(purchase_verifiers, DELETED_ACCOUNT_ID, Plan.HOME)
     accounts = [create_account(app, f"cook{index}@example.com") for index in range(8)]
 
     responses = run_with_slow_writes([partial(purchase.submit_as, account) for account in accounts])

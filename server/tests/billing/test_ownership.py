@@ -57,14 +57,12 @@ def test_first_submission_by_other_account_grants_plan_to_buyer(
     assert get_stored_values("plan", account, other_account) == ["home", "free"]
 
 
-def test_purchase_without_account_token_belongs_to_first_submitter(
-    account, other_account, purchase_verifiers
-):
+def test_purchase_without_account_token_is_refused(account, purchase_verifiers):
     purchase = FakeSubscription(purchase_verifiers, None, Plan.HOME)
 
-    responses = [purchase.submit_as(submitter) for submitter in (account, other_account)]
+    response = purchase.submit_as(account)
 
-    assert [response.status_code for response in responses] == [200, 409]
+    assert (response.status_code, response.json["code"]) == (400, "invalid_purchase")
 
 
 def test_other_account_token_without_payment_does_not_move_subscription(

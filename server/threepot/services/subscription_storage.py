@@ -10,7 +10,7 @@ from threepot.errors import ApiError
 from threepot.extensions import db
 from threepot.models.subscriptions import SubscriptionRow
 from threepot.models.users import UserRow
-from threepot.ports.purchase_verifier import SubscriptionState
+from threepot.ports.purchase_verifier import InvalidPurchaseError, SubscriptionState
 from threepot.schemas.entitlement import Store
 from threepot.schemas.errors import ErrorCode
 from threepot.services.revisions import allocate_revision, commit_and_notify
@@ -32,6 +32,9 @@ def save_subscription_state(
     buyer_id = state.account_token if state.account_token in users else None
     changed_user_ids: set[UUID] = set()
     if row is None:
+        # A store answers for any customer's transaction, so the id alone proves no ownership.
+        if state.account_token is None:
+            raise InvalidPurchaseError("The purchase carries no account token")
         row = insert_row(buyer_id or user_id, store, state, requested_at)
         changed_user_ids = {row.user_id}
     elif not is_key_replaced(row, state.store_key) and not is_outdated(row, state, requested_at):

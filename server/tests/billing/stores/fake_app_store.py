@@ -5,6 +5,8 @@ import time
 import jwt
 from flask import Flask, request
 
+from tests.accounts import DELETED_ACCOUNT_ID
+
 BUNDLE_ID = "app.threepot.mobile"
 APP_APPLE_ID = 1234567890
 ISSUER_ID = "57246542-96fe-1a63-e053-0824d011072a"
@@ -44,6 +46,7 @@ class FakeAppStore:
             "bundleId": BUNDLE_ID,
             "productId": "threepot.home.monthly",
             "type": "Auto-Renewable Subscription",
+            "appAccountToken": str(DELETED_ACCOUNT_ID),
             "inAppOwnershipType": "PURCHASED",
             "purchaseDate": get_epoch_milliseconds(),
             "expiresDate": get_epoch_milliseconds(days_from_now=30),

@@ -6,6 +6,8 @@ from uuid import uuid4
 import jwt
 from flask import Blueprint, Flask, request
 
+from tests.accounts import DELETED_ACCOUNT_ID
+
 CLIENT_EMAIL = "billing@example.com"
 PURCHASES_PATH = "/androidpublisher/v3/applications/app.threepot.mobile/purchases"
 ORDER_ID = "GPA.3300-0000-0000-00001"
@@ -50,6 +52,7 @@ class FakeGooglePlay:
         initial_fields = {
             "kind": "androidpublisher#subscriptionPurchaseV2",
             "acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING",
+            "externalAccountIdentifiers": {"obfuscatedExternalAccountId": DELETED_ACCOUNT_ID},
         }
         self.purchases.setdefault(token, initial_fields).update(
             subscriptionState=f"SUBSCRIPTION_STATE_{state}",

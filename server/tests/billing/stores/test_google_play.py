@@ -55,7 +55,7 @@ def test_purchase_converts_to_state(google_play, fetch_state):
 
 def test_play_store_resubscription_has_previous_account_token(google_play, fetch_state):
     context = {"expiredExternalAccountIdentifiers": ACCOUNT_IDENTIFIERS}
-    google_play.save_purchase(TOKEN, outOfAppPurchaseContext=context)
+    google_play.save_purchase(TOKEN, externalAccountIdentifiers={}, outOfAppPurchaseContext=context)
 
     assert fetch_state().account_token == ACCOUNT_TOKEN
 
