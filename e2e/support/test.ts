@@ -17,6 +17,7 @@ export const test = baseTest.extend({
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await runTest(page);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(uncaughtErrors).toEqual([]);
   },
 });
