@@ -10,7 +10,10 @@ export const PERIOD_LIMITS: Record<PaidPlan, number> = { home: 60, pro: 200 };
 type SubscriptionStatus =
   'none' | 'renewing' | 'changing' | 'cancelled' | 'gracePeriod' | 'onHold' | 'inactive';
 
-export type PurchaseKind = 'subscribe' | 'upgrade' | 'downgrade';
+export type PurchaseAction = 'subscribe' | 'upgrade' | 'downgrade';
+/** Completed on the store's own subscription page. */
+type ManageAction = 'fixPayment' | 'resume' | 'managePlan';
+type PlanAction = PurchaseAction | ManageAction | 'current' | 'scheduled';
 
 export function getSubscriptionStatus(entitlement: Entitlement): SubscriptionStatus {
   const { plan, nextPlan, store, hasPaymentProblem } = entitlement;
@@ -32,27 +35,26 @@ export function isUpgrade(currentPlan: PaidPlan, newPlan: PaidPlan): boolean {
   return PERIOD_LIMITS[newPlan] > PERIOD_LIMITS[currentPlan];
 }
 
-/**
- * A purchase replaces neither another store's subscription nor a suspended one, so the user would
- * pay for two.
- */
-export function canChangePlan(entitlement: Entitlement, deviceStore: Store): boolean {
-  const isSuspended =
-    entitlement.hasPaymentProblem || getSubscriptionStatus(entitlement) === 'inactive';
-  return !isSuspended && !isBilledByOtherStore(entitlement, deviceStore);
-}
-
-/** Returns null when `plan` cannot be bought from `deviceStore`. */
-export function getPurchaseKind(
+/** What selecting `plan` offers on a phone whose store is `deviceStore`. */
+export function getPlanAction(
   entitlement: Entitlement,
   plan: PaidPlan,
   deviceStore: Store,
-): PurchaseKind | null {
-  if (!canChangePlan(entitlement, deviceStore) || isCurrentOrNextPlan(entitlement, plan)) {
-    return null;
-  }
+): PlanAction {
+  const status = getSubscriptionStatus(entitlement);
+  // A purchase replaces neither a suspended subscription nor another store's, so both would bill.
+  if (entitlement.hasPaymentProblem) return 'fixPayment';
+  if (isBilledByOtherStore(entitlement, deviceStore)) return 'managePlan';
+  if (status === 'inactive') return 'resume';
+
   if (entitlement.plan === 'free') return 'subscribe';
+  if (plan === entitlement.plan) return status === 'cancelled' ? 'resume' : 'current';
+  if (plan === entitlement.nextPlan) return 'scheduled';
   return isUpgrade(entitlement.plan, plan) ? 'upgrade' : 'downgrade';
+}
+
+export function isPurchaseAction(action: PlanAction): action is PurchaseAction {
+  return action === 'subscribe' || action === 'upgrade' || action === 'downgrade';
 }
 
 /** The upgrade is suggested only to a subscriber who has no generation left. */

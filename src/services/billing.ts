@@ -25,6 +25,11 @@ export class BillingError extends Error {
   override readonly name = 'BillingError';
 }
 
+/** Rethrows a caught error of any other type. */
+export function assertBillingError(error: unknown): void {
+  if (!(error instanceof BillingError)) throw error;
+}
+
 /** This phone's app store. The methods that ask the store reject with a `BillingError`. */
 export interface Billing {
   readonly store: Store;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { BillingError } from '../../services/billing';
+import { assertBillingError } from '../../services/billing';
 import { useServices } from '../../session/contexts';
 import { useEntitlement } from '../../session/useUserState';
 import { showToast } from '../toast/toast';
@@ -15,7 +15,7 @@ export function useManagePlan(): () => Promise<void> {
     try {
       await billing.manage({ plan, store });
     } catch (error) {
-      if (!(error instanceof BillingError)) throw error;
+      assertBillingError(error);
       showToast({ tone: 'error', message: t('plans.toasts.storeFailed') });
     }
   };

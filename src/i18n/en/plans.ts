@@ -1,3 +1,5 @@
+import { errors } from './errors';
+
 export const plans = {
   title: 'Plans',
   seeIdeas: 'See your 3 ideas',
@@ -57,7 +59,7 @@ export const plans = {
     fixPayment: 'Fix my payment',
     resume: 'Resume my plan',
     current: 'You’re on {{plan}}',
-    next: 'Starts on {{date}}',
+    scheduled: 'Starts on {{date}}',
     restore: 'Restore',
     manage: 'Manage',
     managePlan: 'Manage my plan',
@@ -69,7 +71,8 @@ export const plans = {
     otherStore: 'You pay for your plan through {{store}}. Change it there, so you don’t pay twice.',
     paymentProblem: 'Your last payment didn’t go through. Update your details in {{store}}.',
     unconfirmed:
-      'Your payment is safe. We couldn’t confirm it yet, and we’ll keep trying. No need to pay again.',
+      'Your payment is safe. We’re still confirming it with the store, so there’s no need to pay again.',
+    otherAccount: errors.purchase_owned_by_other_account,
     pending: 'Waiting for approval. Your plan starts as soon as the store takes the payment.',
     unchanged: 'The store hasn’t changed your plan yet. If you’ve paid, tap Restore in a minute.',
   },

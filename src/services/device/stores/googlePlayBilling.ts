@@ -2,6 +2,7 @@ import type {
   EventSubscription,
   PlayBillingFlowOptions,
   PlayBillingModule,
+  PlayPurchase,
   PlayPurchasesUpdate,
 } from '../../../../modules/store-billing/types';
 import type { PaidPlan } from '../../../domain/plans';
@@ -24,6 +25,10 @@ import { PRODUCT_IDS } from './products';
 import { openSubscriptionPage } from './subscriptionPage';
 
 const RESPONSE_CODES = { ok: 0, userCanceled: 1, itemAlreadyOwned: 7 };
+
+function queryPurchases(client: PlayBillingModule): Promise<PlayPurchase[]> {
+  return client.queryPurchases().catch(throwBillingError);
+}
 
 async function getPlans(client: PlayBillingModule): Promise<PlanPrices> {
   const offers = await client.queryOffers(Object.values(PRODUCT_IDS)).catch(throwBillingError);
@@ -50,28 +55,16 @@ async function runBillingFlow(
   }
 }
 
-async function purchasePlan(
+async function getPurchaseResult(
   client: PlayBillingModule,
-  plan: PaidPlan,
-  userId: string,
+  { responseCode, purchases }: PlayPurchasesUpdate,
 ): Promise<PurchaseResult> {
-  const productId = PRODUCT_IDS[plan];
-  const ownedPurchases = await client.queryPurchases().catch(throwBillingError);
-  // A pending purchase cannot be replaced, so another one would become a second subscription.
-  if (ownedPurchases.some(isPending)) return { status: 'pending' };
-
-  const offers = await client.queryOffers([productId]).catch(throwBillingError);
-  const { responseCode, purchases } = await runBillingFlow(client, {
-    productId,
-    offerToken: selectMonthlyBasePlan(offers, plan).offerToken,
-    obfuscatedAccountId: userId,
-    replacement: selectReplacement(ownedPurchases, plan),
-  });
   switch (responseCode) {
     case RESPONSE_CODES.ok:
-      return convertToPurchaseResult(purchases);
     case RESPONSE_CODES.itemAlreadyOwned:
-      return convertToPurchaseResult(await client.queryPurchases().catch(throwBillingError));
+      return convertToPurchaseResult(
+        purchases.length > 0 ? purchases : await queryPurchases(client),
+      );
     case RESPONSE_CODES.userCanceled:
       return { status: 'cancelled' };
     default:
@@ -79,8 +72,28 @@ async function purchasePlan(
   }
 }
 
+async function purchasePlan(
+  client: PlayBillingModule,
+  plan: PaidPlan,
+  userId: string,
+): Promise<PurchaseResult> {
+  const productId = PRODUCT_IDS[plan];
+  const ownedPurchases = await queryPurchases(client);
+  // A pending purchase cannot be replaced, so another one would become a second subscription.
+  if (ownedPurchases.some(isPending)) return { status: 'pending' };
+
+  const offers = await client.queryOffers([productId]).catch(throwBillingError);
+  const update = await runBillingFlow(client, {
+    productId,
+    offerToken: selectMonthlyBasePlan(offers, plan).offerToken,
+    obfuscatedAccountId: userId,
+    replacement: selectReplacement(ownedPurchases, plan),
+  });
+  return getPurchaseResult(client, update);
+}
+
 async function getTransactions(client: PlayBillingModule): Promise<StoreTransaction[]> {
-  return convertToTransactions(await client.queryPurchases().catch(throwBillingError));
+  return convertToTransactions(await queryPurchases(client));
 }
 
 export function createGooglePlayBilling(client: PlayBillingModule): Billing {

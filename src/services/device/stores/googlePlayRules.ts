@@ -57,12 +57,10 @@ export function selectReplacement(
 }
 
 export function convertToTransactions(purchases: PlayPurchase[]): StoreTransaction[] {
-  return purchases
-    .filter(isPaid)
-    .map(({ purchaseToken, isAcknowledged }) => ({
-      id: purchaseToken,
-      isFinished: isAcknowledged,
-    }));
+  return purchases.filter(isPaid).map(({ purchaseToken, isAcknowledged }) => ({
+    id: purchaseToken,
+    isFinished: isAcknowledged,
+  }));
 }
 
 /** Does not match by product: the purchase of a deferred downgrade still names the old one. */

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Spinner } from '../../components/Spinner';
+import type { PaidPlan } from '../../domain/plans';
+import type { PriceState } from './usePlansData';
+
+interface Props {
+  plan: PaidPlan;
+  priceState: PriceState;
+}
+
+export function PlanPrice({ plan, priceState }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (priceState.status === 'loading') return <Spinner />;
+  if (priceState.status !== 'ready') return null;
+  return (
+    <View style={styles.price}>
+      <AppText variant="heading">{priceState.prices[plan]}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {t('plans.card.period')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { alignItems: 'flex-end' },
+});
