@@ -11,11 +11,11 @@ from tests.sync.records import create_profile, create_skipped_dish
 def generate_context(account, recipe_generator):
     """Return a function that generates, and returns the context that the generator received."""
 
-    def generate(**fields):
+    def capture_context(**fields):
         generate_recipes(account, **fields)
         return recipe_generator.selection_contexts[-1]
 
-    return generate
+    return capture_context
 
 
 def test_preferences_have_defaults_before_profile_syncs(generate_context):

@@ -47,7 +47,9 @@ def test_valid_share_applies_recipe_validation(recipe_generator):
 
 def test_skip_compliance_counts_first_selection_of_cases_with_skips(recipe_generator):
     recipe_generator.selections.insert(0, build_selection(filling=("Beef Stew", 90)))
-    cases = [build_case(LOCALE, ["beef"], skipped=keys) for keys in [["beef stew"], ["pho"], []]]
+    cases = [
+        build_case(LOCALE, ["beef"], skipped_keys=keys) for keys in [["beef stew"], ["pho"], []]
+    ]
 
     summary = summarize_cases(recipe_generator, *cases)
 
@@ -73,7 +75,12 @@ def test_no_shopping_share_requires_one_dish_with_every_ingredient(recipe_genera
 
 
 def test_recent_dish_share_counts_cases_with_cooked_or_offered_dishes(recipe_generator):
-    histories = [{"cooked": ["arancini"]}, {"offered": ["arancini"]}, {"cooked": ["pho"]}, {}]
+    histories = [
+        {"cooked_keys": ["arancini"]},
+        {"offered_keys": ["arancini"]},
+        {"cooked_keys": ["pho"]},
+        {},
+    ]
     cases = [build_case(LOCALE, ["rice"], **history) for history in histories]
 
     summary = summarize_cases(recipe_generator, *cases)

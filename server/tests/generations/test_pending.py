@@ -1,9 +1,10 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
 
 from tests.generations.client import get_error, get_remaining_count, post_generation
+from tests.subscriptions import subscribe_account
 from threepot.extensions import db
 
 GENERATION_ID = str(uuid4())
@@ -82,6 +83,20 @@ def test_expired_attempt_cannot_fail_new_attempt(
     expired_attempt.fail_model_call()
 
     assert new_attempt.complete_model_call().status_code == 200
+
+
+def test_id_that_succeeds_during_store_request_returns_stored_recipes(
+    account, purchase_verifiers, start_blocked_generation, time_machine
+):
+    subscription = subscribe_account(account, purchase_verifiers, "home")
+    time_machine.move_to(subscription.state.expires_at - timedelta(seconds=10))
+    attempt = start_blocked_generation(account, id=GENERATION_ID)
+    time_machine.shift(20)
+    subscription.verifier.before_next_response = attempt.complete_model_call
+
+    response = post_generation(account, id=GENERATION_ID)
+
+    assert response.json["recipes"] == attempt.complete_model_call().json["recipes"]
 
 
 def test_account_deletion_during_generation_returns_401(account, start_blocked_generation):

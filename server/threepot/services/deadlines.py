@@ -3,7 +3,6 @@
 import time
 from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor, as_completed
-from contextvars import copy_context
 from typing import TypeVar
 
 from threepot.ports.model_error import ModelError
@@ -19,12 +18,12 @@ def create_deadline() -> float:
 
 
 def run_model_calls(calls: Sequence[Callable[[], ResultT]], deadline: float) -> list[ResultT]:
-    """Run `calls` concurrently, in the caller's context, and return their results in order.
+    """Run `calls` concurrently and return their results in order.
 
     Raises at the first failure or at `deadline`, without waiting for the calls still running.
     """
     executor = ThreadPoolExecutor(max_workers=len(calls))
-    futures = [executor.submit(copy_context().run, call) for call in calls]
+    futures = [executor.submit(call) for call in calls]
     executor.shutdown(wait=False)
     try:
         for future in as_completed(futures, timeout=deadline - time.monotonic()):
