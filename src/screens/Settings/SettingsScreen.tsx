@@ -1,7 +1,31 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { PlanStatusCard } from '../../components/plans/PlanStatusCard';
+import { PreferenceRows } from '../../components/preferences/PreferenceRows';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useSession } from '../../session/contexts';
+import { useProfile } from '../../session/useUserState';
+import { updateProfile } from '../../store/profile';
+import { AccountRows } from './AccountRows';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen />;
+  const { t } = useTranslation();
+  const { credentials, store } = useSession();
+  const profile = useProfile();
+  return (
+    <Screen>
+      <ScreenHeader dismissal="back" title={t('common.settings')} />
+      <ScreenScrollView>
+        <PlanStatusCard />
+        <SectionHeader title={t('settings.recipesSection')} />
+        <PreferenceRows preferences={profile} onChange={(fields) => updateProfile(store, fields)} />
+        <SectionHeader title={t('settings.accountSection')} detail={credentials.email} />
+        <AccountRows />
+      </ScreenScrollView>
+    </Screen>
+  );
 }
