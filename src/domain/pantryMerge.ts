@@ -41,7 +41,7 @@ function mergeIntoEarlierItems(items: PantryDraft[], language: Language): Pantry
   return uniqueItems.length < items.length ? mergeIntoEarlierItems(uniqueItems, language) : items;
 }
 
-/** Merges duplicates into the oldest item. The order of `items` has no effect, so devices converge. */
+/** Merges duplicates into the oldest, whatever the order of `items`, so devices converge. */
 export function mergeDuplicatePantryItems(
   items: readonly PantryItem[],
   language: Language,

@@ -57,7 +57,7 @@ export function sanitizeText(text: string): string {
     .normalize('NFC');
 }
 
-/** Unicode encodes digits in runs of 0 to 9, so a digit's value follows from its offset in the run. */
+/** Unicode encodes digits in runs of 0 to 9, so a digit's value is its offset in its run. */
 function getDigitValue(digit: string): number {
   const codePoint = digit.codePointAt(0) ?? 0;
   let offset = 0;

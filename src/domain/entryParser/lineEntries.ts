@@ -59,7 +59,7 @@ function combineEntries(first: PartialEntry, second: PartialEntry): PartialEntry
   };
 }
 
-/** A phrase without a name becomes the name, so no text is lost. In "6 cloves" the unit is the food. */
+/** A phrase without a name becomes the name. In "6 cloves" the unit is the food. */
 function completeEntry({ name, quantityText, isLeftover, phrase }: PartialEntry): IngredientEntry {
   if (name) return { name, quantityText, isLeftover };
   const lastWord = joinTokens(phrase.slice(-1));

@@ -73,7 +73,7 @@ function removeListMarker(
   return { text: line.replace(numbering, '').trim(), hasListMarker: true };
 }
 
-/** Splits text into non-blank lines and removes what notes and chat apps add. Bullet symbols stay. */
+/** Returns the non-blank lines without what notes and chat apps add. Bullet symbols stay. */
 export function splitLines(text: string): Line[] {
   const plainLines = text.trim().split(LINE_BREAK).map(removeMarkup);
   const lines = plainLines.length === 1 ? plainLines.map(restoreInlineBullets) : plainLines;

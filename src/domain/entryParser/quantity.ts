@@ -51,7 +51,7 @@ export function continuesName(phrase: Token[], index: number): boolean {
   return isCode || [1, 2].some((length) => numberLabel(phrase, index - length) === index);
 }
 
-/** Matches a quantity that follows a name. After a delimiter, any quantity does: "cabbage: half". */
+/** Matches a quantity after a name. A bare number word needs a delimiter: "cabbage: half". */
 export function matchTrailingQuantity(phrase: Token[], index: number): number | null {
   const previousToken = phrase[index - 1];
   if (!previousToken) return null;
@@ -67,6 +67,7 @@ function extractTrailingQuantity(phrase: Token[]): QuantitySplit {
     const end = matchTrailingQuantity(phrase, start);
     if (end === null || closingBracket(phrase, end) !== phrase.length) continue;
     const nameTokens = trimPunctuation(phrase.slice(0, start));
+    // "milk (full cream, 2 l)" stays whole.
     const isInsideNote =
       end < phrase.length && nameTokens.findLast(({ key }) => '()'.includes(key))?.key === '(';
     if (nameTokens.length === 0 || isInsideNote) break;

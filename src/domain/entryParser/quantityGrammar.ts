@@ -28,6 +28,8 @@ import {
   UNIT_MODIFIERS,
 } from './vocabulary/units';
 
+// The grammar of a quantity, from its terms up to `quantity`. Each rule is a `Matcher`.
+
 export const article = matchTerm(ARTICLES);
 export const partitive = matchTerm(PARTITIVES);
 

@@ -16,6 +16,7 @@ const MAX_ABBREVIATION_LENGTH = 2;
 
 const abbreviation = matchTerm(ABBREVIATIONS);
 
+/** Matches a pair of round brackets with their content. */
 export function matchBrackets(tokens: Token[], index: number): number | null {
   if (tokens[index]?.key !== '(') return null;
   const offset = tokens
@@ -33,6 +34,7 @@ export function splitTokens(tokens: Token[], isSeparator: SeparatorTest): Token[
   let groupEnd = 0;
   tokens.forEach((_, index) => {
     if (index < groupEnd || !isSeparator(tokens, index, itemStart)) return;
+    // Groups are matched only up to a separator, so text without one is not scanned for them.
     while (groupEnd < index) groupEnd = group(tokens, groupEnd) ?? groupEnd + 1;
     if (groupEnd > index) return;
     parts.push(tokens.slice(itemStart, index));

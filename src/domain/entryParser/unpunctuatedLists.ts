@@ -19,8 +19,8 @@ const MAX_COMPOUND_FOOD_COUNT = 3;
 
 const productNoun = matchTerm(PRODUCT_NOUNS);
 
-function splitAtIndexes(tokens: Token[], indexes: number[]): Token[][] {
-  return [0, ...indexes].map((start, position) => tokens.slice(start, indexes[position]));
+function splitAtIndexes(tokens: Token[], boundaries: number[]): Token[][] {
+  return [0, ...boundaries].map((start, index) => tokens.slice(start, boundaries[index]));
 }
 
 /** Chinese, Japanese and Thai put no space inside a name, so a space separates items. */
@@ -46,26 +46,23 @@ function findQuantitySpans(phrase: Token[], firstIndex: number): Span[] {
   return spans;
 }
 
-/** Splits "6 eggs 2 onions" and "eggs 6 onions 2". */
-export function splitAtQuantities(phrase: Token[]): Token[][] {
+/** Items start at their quantity if the first item does, and else end at it. */
+function findItemBoundaries(phrase: Token[]): number[] {
   const leadingEnd = quantity(phrase, 0);
   const spans = findQuantitySpans(phrase, (leadingEnd ?? 0) + 1);
   const innerSpans = spans.filter(({ end }) => hasLetters(phrase[end]));
   if (leadingEnd !== null) {
-    const itemSpans = innerSpans.filter(({ start }) => !continuesName(phrase, start));
-    return splitAtIndexes(
-      phrase,
-      itemSpans.map(({ start }) => start),
-    );
+    return innerSpans.map(({ start }) => start).filter((start) => !continuesName(phrase, start));
   }
   const endsWithQuantity = spans.at(-1)?.end === phrase.length;
-  const itemSpans = innerSpans.filter(
-    ({ end }) => endsWithQuantity || phrase[end - 1]?.key === '.',
-  );
-  return splitAtIndexes(
-    phrase,
-    itemSpans.map(({ end }) => end),
-  );
+  return innerSpans
+    .map(({ end }) => end)
+    .filter((end) => endsWithQuantity || phrase[end - 1]?.key === '.');
+}
+
+/** Splits "6 eggs 2 onions" and "eggs 6 onions 2". */
+export function splitAtQuantities(phrase: Token[]): Token[][] {
+  return splitAtIndexes(phrase, findItemBoundaries(phrase));
 }
 
 /**
