@@ -10,9 +10,9 @@ import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Spinner } from '../../components/Spinner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/metrics';
 import { ScanLine } from './ScanLine';
-import { useAnnouncement } from './useAnnouncement';
 
 const PLACEHOLDER_ASPECT_RATIO = 3 / 4;
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { describeFailure, type DetectionFailure } from './detectionFailure';
-import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   failure: DetectionFailure;

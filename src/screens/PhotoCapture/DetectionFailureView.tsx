@@ -7,9 +7,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TextButton } from '../../components/TextButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { sceneIllustrations } from '../../theme/illustrations';
 import { describeFailure, type DetectionFailure } from './detectionFailure';
-import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   failure: DetectionFailure;

@@ -25,6 +25,8 @@ export function ReviewList({ review, notice, onEdit }: Props): ReactElement {
   const { createId } = useServices();
   return (
     <FlashList
+      // A new list starts at the top, where the summary states the limit.
+      key={String(review.hasReachedLimit)}
       data={review.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { MAX_ITEM_COUNT } from '../../domain/pantry';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
-import { useAnnouncement } from './useAnnouncement';
 import type { Review } from './useReview';
 
 const MAX_THUMBNAIL_COUNT = 3;

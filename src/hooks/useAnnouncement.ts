@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** The views share one route, so a screen reader is not told that one replaced another. */
+/** A screen reader does not notice content that appears without a change of route. */
 export function useAnnouncement(message: string): void {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 }
