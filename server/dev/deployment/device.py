@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from typing import Any
 from uuid import uuid4
 
 import requests
@@ -17,7 +18,9 @@ class Device:
     server_url: str
     token: str
 
-    def send_request(self, method: str, path: str, body: object = None) -> requests.Response:
+    def send_request(
+        self, method: str, path: str, body: dict[str, Any] | None = None
+    ) -> requests.Response:
         return requests.request(
             method,
             self.server_url + path,

@@ -1,8 +1,9 @@
-from contextlib import ExitStack
+from contextlib import ExitStack, closing
 
 import pytest
 import time_machine
 from redis import Redis
+from websocket import create_connection
 
 from dev.deployment.processes import TIMEOUT_SECONDS, wait_until
 from dev.deployment.servers import CELERY_ARGUMENTS, WORKER_COUNT, run_module
@@ -49,3 +50,10 @@ def test_change_of_scheduled_job_reaches_socket(environment, account, purchase_v
         event = socket.receive(TIMEOUT_SECONDS)
 
     assert event == ["records_changed", {"revision": expected_revision}]
+
+
+def test_handshake_accepts_origin_of_tls_proxy(gunicorn):
+    url = f"{gunicorn.url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
+
+    with closing(create_connection(url, TIMEOUT_SECONDS, origin="https://api.example")) as socket:
+        assert socket.getstatus() == 101

@@ -56,3 +56,11 @@ def test_push_without_changes_takes_no_lock(account):
     statements = record_queries(lambda: push_changes(account, pantryItems=[]))
 
     assert [statement for statement in statements if "UPDATE" in statement] == []
+
+
+def test_pull_of_up_to_date_device_reads_no_record_table(account):
+    revision = push_changes(account, pantryItems=[create_pantry_item()])["revision"]
+
+    statements = record_queries(lambda: pull_pages(account, revision))
+
+    assert [statement for statement in statements if "pantry_items" in statement] == []

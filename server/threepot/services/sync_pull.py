@@ -12,6 +12,7 @@ from threepot.models.base import get_current_time
 from threepot.models.generations import GenerationRow
 from threepot.models.recipes import RecipeRow
 from threepot.models.records import SavedRecipeRow, SyncedRow
+from threepot.models.users import UserRow
 from threepot.schemas.generations import Generation
 from threepot.schemas.recipes import Recipe, Slot
 from threepot.schemas.records import SavedRecipe
@@ -53,6 +54,8 @@ class RevisionRange:
 def pull_changes(user_id: UUID, since_revision: int, rejections: list[Rejection]) -> SyncResponse:
     # Read first: every revision up to this one is committed, and a concurrent write is above it.
     user = load_user(user_id)
+    if since_revision == user.revision:
+        return create_empty_page(user, rejections)
     # A cursor above the user's revision predates a database restore, so the device starts again.
     start = since_revision if since_revision <= user.revision else 0
     page = find_first_page(RevisionRange(user_id, start, user.revision))
@@ -64,6 +67,20 @@ def pull_changes(user_id: UUID, since_revision: int, rejections: list[Rejection]
         changes=changes,
         generations=load_generations(page),
         recipes=load_saved_recipes(user_id, changes.saved_recipes),
+        rejections=rejections,
+        entitlement=calculate_entitlement(user),
+    )
+
+
+def create_empty_page(user: UserRow, rejections: list[Rejection]) -> SyncResponse:
+    """Answer an up-to-date device, the most frequent caller, without reading a record table."""
+    return SyncResponse(
+        revision=user.revision,
+        has_more=False,
+        server_time=get_current_time(),
+        changes=RecordChanges(),
+        generations=[],
+        recipes=[],
         rejections=rejections,
         entitlement=calculate_entitlement(user),
     )
