@@ -9,6 +9,7 @@ module.exports = {
   // The library's jestSetup mocks its source files, not its compiled ones.
   moduleNameMapper: {
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },

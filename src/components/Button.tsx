@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
-import { shadows, sizes, spacing } from '../theme/metrics';
+import { radii, shadows, sizes, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
 import { AppText } from './AppText';
 import { GradientView } from './GradientView';
@@ -79,9 +79,9 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
-    borderRadius: sizes.control / 2,
+    borderRadius: radii.round,
   },
-  gradient: { borderRadius: sizes.control / 2 },
+  gradient: { borderRadius: radii.round },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { Entitlement, Profile } from '../domain/types';
+import type { Entitlement, Profile, Recipe } from '../domain/types';
 import type { Collection, RecordLists } from '../store/records';
 import type { SessionStatus } from '../store/sessionStatus';
 import type { UserState } from '../store/userState';
@@ -35,4 +35,11 @@ export function useEntitlement(): Entitlement {
 
 export function useIsRejected(recordId: string): boolean {
   return useUserState((state) => state.rejections.some(({ id }) => id === recordId));
+}
+
+/** For a screen that was opened with `recipeId`. A loaded recipe stays in memory. */
+export function useRecipe(recipeId: string): Recipe {
+  const recipe = useUserState((state) => state.recipesById[recipeId]);
+  if (!recipe) throw new Error(`recipesById has no recipe ${recipeId}`);
+  return recipe;
 }

@@ -1,1 +1,25 @@
-export const cooking = {} as const;
+export const cooking = {
+  stepCount: 'Step {{number}} of {{total}}',
+  ingredients: 'Ingredients',
+  next: 'Next',
+  readStep: 'Read this step',
+  stopReading: 'Stop reading',
+  readAll: 'Read all',
+  pause: 'Pause',
+  englishFallback: 'This phone has no {{language}} voice, so the steps are read in English.',
+  noVoice: 'This phone has no voice to read with. Add one in its speech settings.',
+  speechFailed: 'We couldn’t read that aloud. Try again in a moment.',
+  speechSample: 'Stir in the garlic and cook for two minutes.',
+  cooked: 'I cooked this',
+  finished: {
+    title: 'Dinner’s ready!',
+    message: 'Nicely done. We’ll suggest other dishes for the next two weeks.',
+    photograph: 'Photograph your dish',
+  },
+  usedItems: {
+    title: 'Did anything run out?',
+    remove: 'Remove from my kitchen',
+    removed_one: '1 item removed from your kitchen',
+    removed_other: '{{count}} items removed from your kitchen',
+  },
+} as const;

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import type { Recipe } from '../../domain/types';
+import { dishIllustrations, sceneIllustrations } from '../../theme/illustrations';
+import { UsedItemsChecklist } from './UsedItemsChecklist';
+
+export function FinishedPage({ recipe }: { recipe: Recipe }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        illustration={dishIllustrations[recipe.illustration]}
+        accents={[sceneIllustrations.lemon, sceneIllustrations.party]}
+        title={t('cooking.finished.title')}
+        message={t('cooking.finished.message')}
+      />
+      <UsedItemsChecklist recipe={recipe} />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { createPantryItem } from '../../factories';
+import { pressButton, pressControl } from '../../renderApp';
+import { finishCooking, startCooking } from './startCooking';
+
+async function cookFromStockedKitchen() {
+  const pantryItems = ['chicken', 'onions', 'milk'].map((name) => createPantryItem(name));
+  const { server } = await startCooking({}, { pantryItems });
+  await finishCooking();
+  return {
+    server,
+    getPantryNames: () => server.getRecords('pantryItems').map((item) => item.name),
+  };
+}
+
+it('records one cook event when "I cooked this" is pressed twice', async () => {
+  const { server } = await cookFromStockedKitchen();
+  await pressButton('Back');
+
+  await pressButton('I cooked this');
+
+  expect(server.getRecords('cookEvents')).toMatchObject([{ dishKey: 'chicken curry' }]);
+});
+
+it('does not offer a pantry item that the recipe did not use', async () => {
+  await cookFromStockedKitchen();
+
+  expect(screen.queryByRole('checkbox', { name: 'Milk' })).toBeNull();
+});
+
+it('removes no pantry item before the user confirms', async () => {
+  const { getPantryNames } = await cookFromStockedKitchen();
+  await pressControl('checkbox', 'Chicken');
+
+  await pressButton('Done');
+
+  expect(getPantryNames()).toEqual(['chicken', 'onions', 'milk']);
+});
+
+it('removes only the checked pantry items', async () => {
+  const { getPantryNames } = await cookFromStockedKitchen();
+  await pressControl('checkbox', 'Onions');
+
+  await pressButton('Remove from my kitchen');
+
+  expect(getPantryNames()).toEqual(['chicken', 'milk']);
+});
