@@ -31,9 +31,11 @@ export function IngredientSummary({ item, details }: Props): ReactElement {
         />
       </View>
       <View style={styles.text}>
-        <AppText variant="label">{capitalizeName(item.name)}</AppText>
+        <AppText variant="label" style={styles.line}>
+          {capitalizeName(item.name)}
+        </AppText>
         {caption !== '' && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.line}>
             {caption}
           </AppText>
         )}
@@ -58,5 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.round,
     backgroundColor: colors.muted,
   },
+  // Keeps a right-to-left name beside its picture.
   text: { flex: 1, alignItems: 'flex-start' },
+  line: { maxWidth: '100%' },
 }));
