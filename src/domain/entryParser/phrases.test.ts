@@ -46,6 +46,7 @@ describe('item boundaries', () => {
     ['mac and cheese and rice', ['mac and cheese', 'rice']],
     ['kohlrabi and brown bread', ['kohlrabi', 'brown bread']],
     ['six eggs two onions and half a cabbage', ['eggs', 'onions', 'cabbage']],
+    ['chicken onion rice', ['chicken', 'onion', 'rice']],
     ['eggs milk and rice', ['eggs', 'milk', 'rice']],
     ['milk bread rice peanut butter', ['milk', 'bread', 'rice', 'peanut butter']],
   ])('splits the dictated list "%s"', (text, expectedNames) => {

@@ -1,12 +1,12 @@
 import pluralize from 'pluralize';
 
 import { findFood } from '../catalogue';
-import { isMatchAt, matchTerm } from './matchers';
+import { isFullMatch, matchTerm } from './matchers';
 import { continuesName, matchTrailingQuantity } from './quantity';
 import { quantity, spelledAmount } from './quantityGrammar';
 import { matchBrackets } from './separators';
 import { hasLetters, joinTokens, type Token } from './tokens';
-import { PRODUCT_NOUNS } from './vocabulary/names';
+import { FLAVOURINGS, PRODUCT_NOUNS } from './vocabulary/names';
 
 interface Span {
   start: number;
@@ -14,9 +14,8 @@ interface Span {
 }
 
 const FOOD_WORD_COUNTS = [3, 2, 1];
-/** The most foods that one name plausibly strings together: "lemon garlic butter". */
-const MAX_COMPOUND_FOOD_COUNT = 3;
 
+const flavouring = matchTerm(FLAVOURINGS);
 const productNoun = matchTerm(PRODUCT_NOUNS);
 
 function splitAtIndexes(tokens: Token[], boundaries: number[]): Token[][] {
@@ -65,10 +64,18 @@ export function splitAtQuantities(phrase: Token[]): Token[][] {
   return splitAtIndexes(phrase, findItemBoundaries(phrase));
 }
 
-/**
- * Splits "eggs milk rice" if it consists of catalogue foods and cannot be one name. A noun that
- * modifies another is singular in English, so "egg noodles" stays whole.
- */
+/** Whether a run of foods is one name, as "egg noodles" and "lemon garlic butter" are. */
+function isCompoundName(foods: Token[][]): boolean {
+  const modifiers = foods.slice(0, -1);
+  // A noun that modifies another is singular in English.
+  const areSingular = modifiers.map(joinTokens).every((name) => pluralize(name, 1) === name);
+  const isProduct = isFullMatch(productNoun, foods.flat().slice(-1));
+  if (foods.length === 2) return areSingular || isProduct;
+  const areFlavourings = modifiers.every((modifier) => isFullMatch(flavouring, modifier));
+  return foods.length === 3 && areSingular && (isProduct || areFlavourings);
+}
+
+/** Splits "chicken onion rice" if it consists of catalogue foods and is not one name. */
 export function splitAtFoods(phrase: Token[]): Token[][] {
   const foods: Token[][] = [];
   for (let start = 0; start < phrase.length;) {
@@ -79,11 +86,5 @@ export function splitAtFoods(phrase: Token[]): Token[][] {
     foods.push(food);
     start += food.length;
   }
-  const hasPluralModifier = foods
-    .slice(0, -1)
-    .map(joinTokens)
-    .some((name) => pluralize(name, 1) !== name);
-  const isProduct = foods.length === 2 && isMatchAt(productNoun, phrase, phrase.length - 1);
-  const isList = (hasPluralModifier && !isProduct) || foods.length > MAX_COMPOUND_FOOD_COUNT;
-  return isList ? foods : [phrase];
+  return isCompoundName(foods) ? [phrase] : foods;
 }

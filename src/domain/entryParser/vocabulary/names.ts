@@ -39,6 +39,12 @@ export const PRODUCT_NOUNS: Vocabulary = {
   en: 'chutney, flour, jam, juice, noodles, oil, pizza, salad, soup, syrup',
 };
 
+/** Foods that name the flavour of another, as in "honey mustard chicken". */
+export const FLAVOURINGS: Vocabulary = {
+  en: `basil, butter, chilli, chocolate, cinnamon, coconut, garlic, ginger, honey, lemon, lime, mint,
+    mustard, orange, pepper, rosemary, thyme, vanilla`,
+};
+
 /** The words on both sides of a conjunction that is inside one name. */
 export const CONJOINED_NAMES: Vocabulary = {
   en: `mac cheese, macaroni cheese, half half, fish chips, bangers mash, samp beans, pork beans,
