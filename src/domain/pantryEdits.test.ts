@@ -170,10 +170,8 @@ describe('updatePantryItem', () => {
     });
   });
 
-  it('counts the freshness of a new leftover from now', () => {
-    expect(updateNatto('納豆', { isLeftover: true }).edit.upserts[0].freshnessConfirmedAt).toBe(
-      NOW,
-    );
+  it('counts the age of a new leftover from now', () => {
+    expect(updateNatto('納豆', { isLeftover: true }).edit.upserts[0].addedAt).toBe(NOW);
   });
 
   it('rejects a quantity that is too long', () => {

@@ -105,7 +105,7 @@ function applyEntry(item: PantryItem, entry: IngredientEntry, context: EditConte
     quantityText: entry.quantityText,
     isLeftover: entry.isLeftover,
     // A leftover's age counts from when it became one, not from when the food was bought.
-    freshnessConfirmedAt: becomesLeftover ? context.now : item.freshnessConfirmedAt,
+    ...(becomesLeftover && { addedAt: context.now, freshnessConfirmedAt: null }),
   };
 }
 
