@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Recipe } from '../../src/domain/types';
+import type { Language, Recipe } from '../../src/domain/types';
 import { API_URL } from './addresses';
 import { expect, pressButton } from './test';
 
@@ -73,4 +73,11 @@ export function getLongRecipeFields({ title, ingredients, steps }: Recipe): Part
     ),
     steps: Array(30).fill(steps).flat().slice(0, 30),
   };
+}
+
+/** Overrides the profile's language in later generation requests. */
+export async function overrideRecipeLanguage(page: Page, language: Language) {
+  await page.route(`${API_URL}/generations`, (route) =>
+    route.fallback({ postData: { ...route.request().postDataJSON(), language } }),
+  );
 }

@@ -9,7 +9,7 @@ import { useServices, useSession } from '../../session/contexts';
 import type { UserStore } from '../../store/userStore';
 import { generateIdeas } from '../../sync/generateIdeas';
 import { showErrorToast } from '../toast/showErrorToast';
-import { showToast } from '../toast/toast';
+import { hideToast, showToast } from '../toast/toast';
 
 type Precondition = 'pantry' | 'quota' | 'consent' | 'freshness';
 type RequestStep = 'idle' | 'connection' | 'consent' | 'freshness';
@@ -39,6 +39,7 @@ export function useIdeasRequest(onBeforeRequest?: () => void): IdeasRequest {
   const [step, setStep] = useState<RequestStep>('idle');
 
   async function startGeneration(): Promise<void> {
+    hideToast();
     navigation.navigate('Tabs', { screen: 'Ideas' }, { pop: true });
     try {
       await generateIdeas(session);

@@ -17,15 +17,19 @@ export const recipe = {
     haveShare: 'You have {{haveCount}} of {{totalCount}} · {{percentage}}%',
     status: { available: 'You have this', missing: 'Missing', listed: 'On your list' },
   },
-  missingIngredient: { title: 'Got it after all?', confirm: 'I have this' },
+  missingIngredient: {
+    title: 'Got it after all?',
+    confirm: 'I have this',
+    effect: {
+      missing: 'If you have it, we’ll add it to your kitchen.',
+      listed: 'If you have it, we’ll move it from your list to your kitchen.',
+    },
+  },
   addMissing: {
     button: 'Add missing to list',
-    added: 'Added {{names}} to your list',
-    addedMany: 'Added {{count}} ingredients to your list',
-    alreadyListed: 'Everything missing is already on your list',
+    added: 'Added {{names}} to your list.',
+    alreadyListed: 'Everything missing is already on your list.',
     nothingMissing: 'Nothing is missing. You have it all.',
-    listFull_one: 'Your list is full, so 1 ingredient didn’t fit.',
-    listFull_other: 'Your list is full, so {{count}} ingredients didn’t fit.',
   },
   steps: { title: 'Method', count_one: '1 step', count_other: '{{count}} steps' },
   report: {

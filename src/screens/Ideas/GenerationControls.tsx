@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { GetIdeasButton } from '../../components/ideas/GetIdeasButton';
 import { useEntitlement, useRecords } from '../../session/useUserState';
+import { spacing } from '../../theme/metrics';
 
 /** The next step towards a generation, and the remaining count. */
 export function GenerationControls({ label }: { label?: string }): ReactElement {
@@ -34,5 +35,5 @@ export function GenerationControls({ label }: { label?: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 10 },
+  controls: { gap: 10, paddingTop: spacing.xs },
 });

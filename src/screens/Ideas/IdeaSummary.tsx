@@ -20,7 +20,7 @@ import { spacing } from '../../theme/metrics';
 export function IdeaSummary({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation();
   const cost = formatCost(recipe, useProfile().country);
-  const illustrationSize = useIsCompactHeight() ? 72 : 96;
+  const illustrationSize = useIsCompactHeight() ? 72 : 92;
   const rowStyle = getRowStyle(recipe.language);
   return (
     <GradientView gradient={recipe.slot} style={[styles.summary, rowStyle]}>
@@ -49,7 +49,7 @@ export function IdeaSummary({ recipe }: { recipe: Recipe }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 128, gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 13 },
+  summary: { minHeight: 128, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 13 },
   text: { flex: 1, justifyContent: 'space-between', gap: 6 },
   facts: { flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
   illustration: { alignSelf: 'center' },

@@ -24,8 +24,10 @@ export function LatestIdeas({ generation, errorCode }: Props): ReactElement {
     return (
       <>
         {errorCode && <FailedGeneration errorCode={errorCode} isCompact={recipes.length > 0} />}
-        <IdeaCardList recipes={recipes} />
-        {!errorCode && <GenerationControls label={t('ideas.getDifferentIdeas')} />}
+        <IdeaCardList
+          recipes={recipes}
+          footer={!errorCode && <GenerationControls label={t('ideas.getDifferentIdeas')} />}
+        />
       </>
     );
   }

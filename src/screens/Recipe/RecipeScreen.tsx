@@ -1,32 +1,66 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { RecipeIngredientList } from '../../components/recipes/RecipeIngredientList';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useDishPhotoUri } from '../../hooks/useDishPhotoUri';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUserState } from '../../session/useUserState';
+import { gradients } from '../../theme/colors';
+import { useScheme } from '../../theme/useColors';
+import { AddMissingButton } from './AddMissingButton';
+import { IngredientsSection } from './IngredientsSection';
+import { HEADER_HEIGHT, RecipeHeader } from './RecipeHeader';
+import { RecipeHero } from './RecipeHero';
+import { RecipeOverview } from './RecipeOverview';
+import { ReportButton } from './ReportButton';
+import { StepsSection } from './StepsSection';
+
+const HERO_HEIGHT = 190;
+const COMPACT_HERO_HEIGHT = 124;
 
 export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): ReactElement {
   const { t } = useTranslation();
   const { recipeId } = route.params;
   const recipe = useUserState((state) => state.recipesById[recipeId]);
+  const photoUri = useDishPhotoUri(recipeId);
+  const scheme = useScheme();
+  const isCompact = useIsCompactHeight();
+  const [isHeroVisible, setIsHeroVisible] = useState(true);
   if (!recipe) throw new Error(`recipesById has no recipe ${recipeId}`);
+
+  const heroHeight = isCompact ? COMPACT_HERO_HEIGHT : HERO_HEIGHT;
+  const heroScheme = photoUri ? 'dark' : gradients[recipe.slot].scheme;
+
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsHeroVisible(event.nativeEvent.contentOffset.y < heroHeight - HEADER_HEIGHT);
+  }
+
   return (
     <Screen
+      topEdgeScheme={isHeroVisible ? heroScheme : scheme}
       footer={
-        <Button
-          icon="flame"
-          label={t('recipe.startCooking')}
-          onPress={() => navigation.navigate('Cooking', { recipeId })}
-        />
+        <>
+          {!isCompact && <AddMissingButton recipe={recipe} />}
+          <Button
+            icon="flame"
+            label={t('recipe.startCooking')}
+            onPress={() => navigation.navigate('Cooking', { recipeId })}
+          />
+        </>
       }
     >
-      <ScreenHeader dismissal="back" title={recipe.title} titleLanguage={recipe.language} />
-      <ScreenScrollView>
-        <RecipeIngredientList recipe={recipe} />
+      <RecipeHeader recipe={recipe} isOpaque={!isHeroVisible} />
+      <ScreenScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+        <RecipeHero recipe={recipe} photoUri={photoUri} height={heroHeight} />
+        <RecipeOverview recipe={recipe} />
+        <IngredientsSection recipe={recipe} />
+        {isCompact && <AddMissingButton recipe={recipe} />}
+        <StepsSection recipe={recipe} />
+        <ReportButton recipeId={recipeId} />
       </ScreenScrollView>
     </Screen>
   );

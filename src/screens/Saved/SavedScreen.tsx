@@ -1,12 +1,20 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { SavedRecipeGrid } from './SavedRecipeGrid';
+import { SavedTabs, type SavedTab } from './SavedTabs';
+import { SkippedDishList } from './SkippedDishList';
 
 export function SavedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [selectedTab, setSelectedTab] = useState<SavedTab>('recipes');
   return (
     <Screen>
-      <TabHeader eyebrow="Threepot" title="Saved" />
+      <TabHeader eyebrow={t('saved.eyebrow')} title={t('saved.title')} />
+      <SavedTabs selectedTab={selectedTab} onSelect={setSelectedTab} />
+      {selectedTab === 'recipes' ? <SavedRecipeGrid /> : <SkippedDishList />}
     </Screen>
   );
 }

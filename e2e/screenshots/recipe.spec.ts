@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+
+import {
+  generateIdeas,
+  getLongRecipeFields,
+  openIdea,
+  overrideRecipeLanguage,
+  rewriteRecipes,
+  type SlotLabel,
+} from '../support/ideas';
+import { captureScreenshot } from '../support/screenshots';
+import { openApp, pressButton, test } from '../support/test';
+
+async function openNewRecipe(page: Page, slotLabel: SlotLabel) {
+  await openApp(page, 'stocked');
+  await generateIdeas(page);
+  await openIdea(page, slotLabel);
+}
+
+async function scrollToSteps(page: Page) {
+  await page
+    .getByRole('heading', { name: 'Method' })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+}
+
+test('ingredients, steps and the report sheet', async ({ page, context }) => {
+  await openNewRecipe(page, 'Something new');
+  await captureScreenshot(page, 'recipe-top');
+
+  await page
+    .getByRole('button', { name: /Missing$/ })
+    .first()
+    .click();
+  await captureScreenshot(page, 'recipe-missing-ingredient');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Add missing to list');
+  await scrollToSteps(page);
+  await captureScreenshot(page, 'recipe-listed');
+
+  await page.getByRole('button', { name: 'Report this recipe' }).hover();
+  await captureScreenshot(page, 'recipe-steps');
+
+  await pressButton(page, 'Report this recipe');
+  await captureScreenshot(page, 'recipe-report');
+
+  await context.setOffline(true);
+  await page.getByRole('radio').first().click();
+  await pressButton(page, 'Send report');
+  await captureScreenshot(page, 'recipe-report-offline');
+});
+
+test('Arabic', async ({ page }) => {
+  await overrideRecipeLanguage(page, 'ar');
+  await openNewRecipe(page, 'Quickest');
+  await captureScreenshot(page, 'recipe-arabic');
+
+  await scrollToSteps(page);
+  await captureScreenshot(page, 'recipe-arabic-steps');
+});
+
+test('long content', async ({ page }) => {
+  await rewriteRecipes(page, getLongRecipeFields);
+  await openNewRecipe(page, 'Most filling');
+  await captureScreenshot(page, 'recipe-long');
+
+  await page.getByRole('listitem').last().scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'recipe-long-steps');
+});

@@ -1,0 +1,53 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Badge } from '../../components/Badge';
+import { RecipePicture } from '../../components/recipes/RecipePicture';
+import type { Recipe } from '../../domain/types';
+import { spacing } from '../../theme/metrics';
+import { useColors } from '../../theme/useColors';
+
+const CORNER_RADIUS = 32;
+
+interface Props {
+  recipe: Recipe;
+  photoUri: string | null;
+  /** Excludes the top inset. */
+  height: number;
+}
+
+export function RecipeHero({ recipe, photoUri, height }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { backdrop } = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <RecipePicture
+      recipe={recipe}
+      photoUri={photoUri}
+      illustrationSize={height * 0.84}
+      style={[styles.hero, { height: insets.top + height, paddingTop: insets.top }]}
+    >
+      {photoUri && (
+        <LinearGradient
+          colors={[backdrop, 'transparent']}
+          style={[styles.statusBarScrim, { height: insets.top * 2 }]}
+        />
+      )}
+      <Badge label={t(`common.slots.${recipe.slot}`)} style={styles.badge} />
+    </RecipePicture>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    marginHorizontal: -spacing.gutter,
+    paddingBottom: spacing.md,
+    borderBottomLeftRadius: CORNER_RADIUS,
+    borderBottomRightRadius: CORNER_RADIUS,
+  },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0 },
+  badge: { position: 'absolute', left: spacing.gutter, bottom: spacing.lg },
+});

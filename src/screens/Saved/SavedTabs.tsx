@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import { radii, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+
+const TABS = ['recipes', 'skipped'] as const;
+
+export type SavedTab = (typeof TABS)[number];
+
+interface Props {
+  selectedTab: SavedTab;
+  onSelect: (tab: SavedTab) => void;
+}
+
+export function SavedTabs({ selectedTab, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {TABS.map((tab) => (
+        <Touchable
+          key={tab}
+          role="tab"
+          aria-selected={tab === selectedTab}
+          onPress={() => onSelect(tab)}
+          style={[styles.tab, tab === selectedTab && styles.selectedTab]}
+        >
+          <AppText
+            variant="bodyBold"
+            color={tab === selectedTab ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={1.5}
+          >
+            {t(`saved.tabs.${tab}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.md,
+    padding: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.border,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  selectedTab: { backgroundColor: colors.card },
+}));
