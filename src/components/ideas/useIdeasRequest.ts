@@ -39,7 +39,6 @@ export function useIdeasRequest(onBeforeRequest?: () => void): IdeasRequest {
   const [step, setStep] = useState<RequestStep>('idle');
 
   async function startGeneration(): Promise<void> {
-    hideToast();
     navigation.navigate('Tabs', { screen: 'Ideas' }, { pop: true });
     try {
       await generateIdeas(session);
@@ -50,6 +49,7 @@ export function useIdeasRequest(onBeforeRequest?: () => void): IdeasRequest {
   }
 
   async function requestIdeas(): Promise<void> {
+    hideToast();
     setStep('connection');
     const isConnected = await network.isConnected();
     setStep('idle');
