@@ -1,5 +1,5 @@
 import { API_URL } from '../support/addresses';
-import { generateIdeas, openIdea } from '../support/ideas';
+import { generateIdeas, getLongRecipeFields, openIdea, rewriteRecipes } from '../support/ideas';
 import { expect, openApp, openTab, pressButton, test } from '../support/test';
 
 test('checking off both missing ingredients raises the have-share to 100%', async ({ page }) => {
@@ -31,4 +31,18 @@ test('a generation whose response is lost appears and counts once', async ({ pag
   await generateIdeas(page);
 
   await expect(page.getByText('2 rounds left')).toBeVisible();
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the safety notice needs no scrolling under the longest title', async ({ page }) => {
+    await rewriteRecipes(page, getLongRecipeFields);
+    await openApp(page, 'stocked');
+    await generateIdeas(page);
+
+    await openIdea(page, 'Most filling');
+
+    await expect(page.getByText('Written by AI')).toBeInViewport({ ratio: 1 });
+  });
 });

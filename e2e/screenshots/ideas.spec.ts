@@ -9,15 +9,22 @@ import {
 import { captureScreenshot } from '../support/screenshots';
 import { expect, openApp, openTab, pressButton, test } from '../support/test';
 
+test('an empty pantry', async ({ page }) => {
+  await openApp(page, 'new');
+  await pressButton(page, 'Agree and open my kitchen');
+  await openTab(page, 'Ideas');
+  await captureScreenshot(page, 'ideas-empty-kitchen');
+});
+
 test('cards, Save and Skip', async ({ page }) => {
   await openApp(page, 'stocked');
   await openTab(page, 'Ideas');
   await captureScreenshot(page, 'ideas-empty');
 
   await generateIdeas(page);
-  await pressIdeaAction(page, 'Quickest', 'Save');
   await captureScreenshot(page, 'ideas-cards');
 
+  await pressIdeaAction(page, 'Most filling', 'Save');
   await pressIdeaAction(page, 'Quickest', 'Skip');
   await captureScreenshot(page, 'ideas-skipped');
 

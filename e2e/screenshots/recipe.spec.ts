@@ -17,10 +17,11 @@ async function openNewRecipe(page: Page, slotLabel: SlotLabel) {
   await openIdea(page, slotLabel);
 }
 
-async function scrollToSteps(page: Page) {
+async function scrollToText(page: Page, text: string) {
   await page
-    .getByRole('heading', { name: 'Method' })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 test('ingredients, steps and the report sheet', async ({ page, context }) => {
@@ -36,10 +37,10 @@ test('ingredients, steps and the report sheet', async ({ page, context }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Save');
   await pressButton(page, 'Add missing to list');
-  await scrollToSteps(page);
+  await scrollToText(page, 'On your list');
   await captureScreenshot(page, 'recipe-listed');
 
-  await page.getByRole('button', { name: 'Report this recipe' }).hover();
+  await scrollToText(page, 'Report this recipe');
   await captureScreenshot(page, 'recipe-steps');
 
   await pressButton(page, 'Report this recipe');
@@ -56,7 +57,7 @@ test('Arabic', async ({ page }) => {
   await openNewRecipe(page, 'Quickest');
   await captureScreenshot(page, 'recipe-arabic');
 
-  await scrollToSteps(page);
+  await scrollToText(page, 'Method');
   await captureScreenshot(page, 'recipe-arabic-steps');
 });
 
@@ -64,6 +65,9 @@ test('long content', async ({ page }) => {
   await rewriteRecipes(page, getLongRecipeFields);
   await openNewRecipe(page, 'Most filling');
   await captureScreenshot(page, 'recipe-long');
+
+  await scrollToText(page, 'Onion');
+  await captureScreenshot(page, 'recipe-long-ingredients');
 
   await page.getByRole('listitem').last().scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'recipe-long-steps');

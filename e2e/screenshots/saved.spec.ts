@@ -7,8 +7,9 @@ import {
   pressIdeaAction,
   rewriteRecipes,
 } from '../support/ideas';
+import { openDishCamera, setCameraSubject, takePhoto } from '../support/photos';
 import { captureScreenshot } from '../support/screenshots';
-import { openApp, openTab, test } from '../support/test';
+import { expect, openApp, openTab, test } from '../support/test';
 
 async function saveAndSkipNewIdeas(page: Page) {
   await generateIdeas(page);
@@ -58,4 +59,21 @@ test('Arabic and long content', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Skipped' }).click();
   await captureScreenshot(page, 'saved-skipped-long');
+});
+
+test('a dish photo on Saved and Recipe', async ({ page }) => {
+  await setCameraSubject(page, 'dish');
+  await openApp(page, 'stocked');
+  await openDishCamera(page);
+  await takePhoto(page);
+  await expect(page.getByRole('button', { name: 'Share' })).toBeEnabled();
+  await page.reload();
+  await openTab(page, 'Ideas');
+  await pressIdeaAction(page, 'Quickest', 'Save');
+  await pressIdeaAction(page, 'Most filling', 'Save');
+  await openTab(page, 'Saved');
+  await captureScreenshot(page, 'saved-photo');
+
+  await page.getByRole('img', { name: 'Your photo of this dish' }).click();
+  await captureScreenshot(page, 'recipe-photo');
 });

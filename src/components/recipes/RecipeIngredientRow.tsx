@@ -36,28 +36,31 @@ export function RecipeIngredientRow({
   const { t } = useTranslation();
   const name = capitalizeName(ingredient.name);
   const statusText = t(`recipe.ingredients.status.${status}`);
+  const rowStyle = getRowStyle(language);
   const rowProps = {
     accessible: true,
     accessibilityLanguage: language,
     'aria-label': [name, ingredient.amount, statusText].filter(Boolean).join(', '),
-    style: [styles.row, getRowStyle(language)],
+    style: [styles.row, rowStyle],
   };
   const content = (
     <>
       <Icon {...STATUS_ICONS[status]} size={26} />
-      <View style={[styles.description, getRowStyle(language)]}>
-        <AppText variant="bodyBold" language={language} style={styles.name}>
-          {name}
-        </AppText>
-        {status !== 'available' && (
-          <AppText variant="caption" color={STATUS_ICONS[status].color}>
-            {statusText}
+      <View style={[styles.text, rowStyle]}>
+        <View style={[styles.description, rowStyle]}>
+          <AppText variant="bodyBold" language={language} style={styles.phrase}>
+            {name}
           </AppText>
-        )}
+          {status !== 'available' && (
+            <AppText variant="caption" color={STATUS_ICONS[status].color}>
+              {statusText}
+            </AppText>
+          )}
+        </View>
+        <AppText color="textSecondary" language={language} style={styles.phrase}>
+          {ingredient.amount}
+        </AppText>
       </View>
-      <AppText color="textSecondary" language={language} style={styles.amount}>
-        {ingredient.amount}
-      </AppText>
     </>
   );
   return onPress ? (
@@ -76,7 +79,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  description: { flex: 1, flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  name: { maxWidth: '100%' },
-  amount: { maxWidth: '40%' },
+  // An amount that does not fit beside the name wraps below it.
+  text: { flex: 1, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  description: { maxWidth: '100%', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  phrase: { maxWidth: '100%' },
 });

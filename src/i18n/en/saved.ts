@@ -5,8 +5,9 @@ export const saved = {
   recipes: {
     search: 'Search your recipes',
     open: 'Open {{title}}',
-    haveSome: '{{duration}} · have {{haveCount}} of {{totalCount}}',
-    haveAll: '{{duration}} · have all {{totalCount}}',
+    // No-break spaces keep the count on one line in a narrow tile.
+    haveSome: '{{duration}} · have\u00A0{{haveCount}}\u00A0of\u00A0{{totalCount}}',
+    haveAll: '{{duration}} · have\u00A0all\u00A0{{totalCount}}',
     emptyTitle: 'No saved recipes yet',
     emptyMessage: 'Tap Save on an idea you like. It stays here, and opens without a connection.',
     seeIdeas: 'See your ideas',

@@ -40,12 +40,14 @@ export function EarlierGenerationRow({
         style={styles.content}
       >
         <View style={styles.header}>
-          <AppText variant="bodyBold">{formatDayAndMonth(generation.createdAt)}</AppText>
-          <AppText variant="caption" color="textSecondary" style={styles.fill}>
-            {hasIdeas
-              ? t('ideas.source', { count: generation.pantryItemCount })
-              : t('ideas.allSkipped.title')}
-          </AppText>
+          <View style={styles.title}>
+            <AppText variant="bodyBold">{formatDayAndMonth(generation.createdAt)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {hasIdeas
+                ? t('ideas.source', { count: generation.pantryItemCount })
+                : t('ideas.allSkipped.title')}
+            </AppText>
+          </View>
           {hasIdeas && (
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
           )}
@@ -56,7 +58,7 @@ export function EarlierGenerationRow({
               <GradientView gradient={slot} style={styles.thumbnail}>
                 <Illustration source={dishIllustrations[illustration]} size={26} />
               </GradientView>
-              <AppText language={language} numberOfLines={1} style={styles.fill}>
+              <AppText language={language} numberOfLines={1} style={styles.dishTitle}>
                 {title}
               </AppText>
             </View>
@@ -69,7 +71,14 @@ export function EarlierGenerationRow({
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   dish: { alignItems: 'center', gap: spacing.md },
   thumbnail: { padding: spacing.xs, borderRadius: 10 },
-  fill: { flex: 1 },
+  dishTitle: { flex: 1 },
 });

@@ -25,7 +25,7 @@ export function StatusCard({
       <View style={styles.row}>
         <Illustration source={illustration} size={56} />
         <View style={styles.text}>
-          <AppText role="heading" variant="section">
+          <AppText role="heading" variant="section" maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary">

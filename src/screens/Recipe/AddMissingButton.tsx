@@ -14,14 +14,13 @@ function createResultToast(
   { addedNames, alreadyListedNames, rejectedNames }: MissingIngredientsResult,
   t: TFunction,
 ): Toast {
+  const addedText =
+    addedNames.length > 0 ? t('recipe.addMissing.added', { names: formatNames(addedNames) }) : '';
   if (rejectedNames.length > 0) {
-    const names = formatNames(rejectedNames);
-    return { tone: 'error', message: t('shopping.result.limit_reached', { names }) };
+    const rejectedText = t('shopping.result.limit_reached', { names: formatNames(rejectedNames) });
+    return { tone: 'error', message: `${addedText} ${rejectedText}`.trim() };
   }
-  if (addedNames.length > 0) {
-    const names = formatNames(addedNames);
-    return { tone: 'success', message: t('recipe.addMissing.added', { names }) };
-  }
+  if (addedText) return { tone: 'success', message: addedText };
   const outcome = alreadyListedNames.length > 0 ? 'alreadyListed' : 'nothingMissing';
   return { tone: 'info', message: t(`recipe.addMissing.${outcome}`) };
 }

@@ -33,7 +33,7 @@ export function MissingIngredientSheet({ ingredient, language, onClose }: Props)
       ? checkOffShoppingItem(store, shoppingItem.id)
       : addToPantry(store, [{ name, englishName, quantityText: null, isLeftover: false }], 'typed');
     if (result) showPantryEditToast(result);
-    playHaptic();
+    if (result?.rejections.length === 0) playHaptic();
     onClose();
   }
 

@@ -12,23 +12,29 @@ import { useColors } from '../../theme/useColors';
 
 const CORNER_RADIUS = 32;
 
+/** `height` excludes the top inset. The compact illustration ends above the badge. */
+export const HERO_SIZES = {
+  regular: { height: 190, illustrationSize: 160 },
+  compact: { height: 140, illustrationSize: 92 },
+};
+
 interface Props {
   recipe: Recipe;
   photoUri: string | null;
-  /** Excludes the top inset. */
-  height: number;
+  size: keyof typeof HERO_SIZES;
 }
 
-export function RecipeHero({ recipe, photoUri, height }: Props): ReactElement {
+export function RecipeHero({ recipe, photoUri, size }: Props): ReactElement {
   const { t } = useTranslation();
   const { backdrop } = useColors();
   const insets = useSafeAreaInsets();
+  const { height, illustrationSize } = HERO_SIZES[size];
   return (
     <RecipePicture
       recipe={recipe}
       photoUri={photoUri}
-      illustrationSize={height * 0.84}
-      style={[styles.hero, { height: insets.top + height, paddingTop: insets.top }]}
+      illustrationSize={illustrationSize}
+      style={[styles.hero, { height: insets.top + height, paddingTop: insets.top + spacing.sm }]}
     >
       {photoUri && (
         <LinearGradient
@@ -43,8 +49,8 @@ export function RecipeHero({ recipe, photoUri, height }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   hero: {
+    justifyContent: 'flex-start',
     marginHorizontal: -spacing.gutter,
-    paddingBottom: spacing.md,
     borderBottomLeftRadius: CORNER_RADIUS,
     borderBottomRightRadius: CORNER_RADIUS,
   },

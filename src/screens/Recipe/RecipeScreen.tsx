@@ -8,35 +8,32 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useDishPhotoUri } from '../../hooks/useDishPhotoUri';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../navigation/routes';
-import { useUserState } from '../../session/useUserState';
+import { useRecipe } from '../../session/useUserState';
 import { gradients } from '../../theme/colors';
 import { useScheme } from '../../theme/useColors';
 import { AddMissingButton } from './AddMissingButton';
 import { IngredientsSection } from './IngredientsSection';
 import { HEADER_HEIGHT, RecipeHeader } from './RecipeHeader';
-import { RecipeHero } from './RecipeHero';
+import { HERO_SIZES, RecipeHero } from './RecipeHero';
 import { RecipeOverview } from './RecipeOverview';
 import { ReportButton } from './ReportButton';
 import { StepsSection } from './StepsSection';
 
-const HERO_HEIGHT = 190;
-const COMPACT_HERO_HEIGHT = 124;
-
 export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): ReactElement {
   const { t } = useTranslation();
   const { recipeId } = route.params;
-  const recipe = useUserState((state) => state.recipesById[recipeId]);
+  const recipe = useRecipe(recipeId);
   const photoUri = useDishPhotoUri(recipeId);
   const scheme = useScheme();
   const isCompact = useIsCompactHeight();
   const [isHeroVisible, setIsHeroVisible] = useState(true);
-  if (!recipe) throw new Error(`recipesById has no recipe ${recipeId}`);
-
-  const heroHeight = isCompact ? COMPACT_HERO_HEIGHT : HERO_HEIGHT;
+  const heroSize = isCompact ? 'compact' : 'regular';
   const heroScheme = photoUri ? 'dark' : gradients[recipe.slot].scheme;
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setIsHeroVisible(event.nativeEvent.contentOffset.y < heroHeight - HEADER_HEIGHT);
+    setIsHeroVisible(
+      event.nativeEvent.contentOffset.y < HERO_SIZES[heroSize].height - HEADER_HEIGHT,
+    );
   }
 
   return (
@@ -55,7 +52,7 @@ export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): Reac
     >
       <RecipeHeader recipe={recipe} isOpaque={!isHeroVisible} />
       <ScreenScrollView onScroll={handleScroll} scrollEventThrottle={16}>
-        <RecipeHero recipe={recipe} photoUri={photoUri} height={heroHeight} />
+        <RecipeHero recipe={recipe} photoUri={photoUri} size={heroSize} />
         <RecipeOverview recipe={recipe} />
         <IngredientsSection recipe={recipe} />
         {isCompact && <AddMissingButton recipe={recipe} />}

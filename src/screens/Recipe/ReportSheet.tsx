@@ -5,11 +5,12 @@ import { reportReasonValues } from '../../api/generated';
 import { reportRecipe } from '../../api/recipes';
 import { Button } from '../../components/Button';
 import { CardRowGroup } from '../../components/CardRow';
+import { FieldError } from '../../components/FieldError';
 import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
-import { showErrorToast } from '../../components/toast/showErrorToast';
 import { showToast } from '../../components/toast/toast';
 import type { ReportReason } from '../../domain/types';
+import { useRequest } from '../../hooks/useRequest';
 import { useSession } from '../../session/contexts';
 
 interface Props {
@@ -21,18 +22,12 @@ export function ReportSheet({ recipeId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { client } = useSession();
   const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
-  const [isSending, setIsSending] = useState(false);
+  const { isPending, errorCode, runAction } = useRequest();
 
   async function sendReport(reason: ReportReason): Promise<void> {
-    setIsSending(true);
-    try {
-      await reportRecipe(client, recipeId, { reason });
-      showToast({ tone: 'success', message: t('recipe.report.sent') });
-      onClose();
-    } catch (error) {
-      showErrorToast(error);
-      setIsSending(false);
-    }
+    await reportRecipe(client, recipeId, { reason });
+    showToast({ tone: 'success', message: t('recipe.report.sent') });
+    onClose();
   }
 
   return (
@@ -40,12 +35,15 @@ export function ReportSheet({ recipeId, onClose }: Props): ReactElement {
       title={t('recipe.report.title')}
       onClose={onClose}
       footer={
-        <Button
-          label={t('recipe.report.send')}
-          isDisabled={!selectedReason}
-          isLoading={isSending}
-          onPress={() => selectedReason && sendReport(selectedReason)}
-        />
+        <>
+          {errorCode && <FieldError message={t(`errors.${errorCode}`)} />}
+          <Button
+            label={t('recipe.report.send')}
+            isDisabled={!selectedReason}
+            isLoading={isPending}
+            onPress={() => selectedReason && runAction(() => sendReport(selectedReason))}
+          />
+        </>
       }
     >
       <CardRowGroup>

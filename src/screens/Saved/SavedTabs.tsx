@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { radii, spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { useColors, useScheme } from '../../theme/useColors';
 
 const TABS = ['recipes', 'skipped'] as const;
 
@@ -18,16 +18,18 @@ interface Props {
 
 export function SavedTabs({ selectedTab, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { border, card } = useColors();
+  // The selected tab is the lighter surface in both schemes.
+  const [trackColor, selectedColor] = useScheme() === 'dark' ? [card, border] : [border, card];
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" style={[styles.track, { backgroundColor: trackColor }]}>
       {TABS.map((tab) => (
         <Touchable
           key={tab}
           role="tab"
           aria-selected={tab === selectedTab}
           onPress={() => onSelect(tab)}
-          style={[styles.tab, tab === selectedTab && styles.selectedTab]}
+          style={[styles.tab, tab === selectedTab && { backgroundColor: selectedColor }]}
         >
           <AppText
             variant="bodyBold"
@@ -42,15 +44,13 @@ export function SavedTabs({ selectedTab, onSelect }: Props): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     marginHorizontal: spacing.gutter,
     marginBottom: spacing.md,
     padding: 3,
     borderRadius: radii.round,
-    backgroundColor: colors.border,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
-  selectedTab: { backgroundColor: colors.card },
-}));
+});

@@ -26,7 +26,7 @@ export function SkippedDishRow({ dish }: { dish: SkippedDish }): ReactElement {
   return (
     <View style={[styles.row, rowStyle]}>
       <View style={styles.text}>
-        <AppText variant="label" language={dish.language}>
+        <AppText variant="label" language={dish.language} numberOfLines={3}>
           {dish.title}
         </AppText>
         <View style={rowStyle}>
