@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { sceneIllustrations } from '../../theme/illustrations';
 import { sizes, spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
@@ -11,7 +12,7 @@ import { Illustration } from '../Illustration';
 /** Shorter than `EmptyState`, so that it fits between a search field and the keyboard. */
 export function NoMatchCard({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <Card style={styles.card}>
       <Illustration source={sceneIllustrations.magnifier} size={sizes.touchTarget} />

@@ -71,5 +71,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   // Android's popup takes its background from the native theme, not from the app's palette.
   dropdownItem: { backgroundColor: colors.card },
-  wheel: { fontSize: typography.heading.fontSize },
+  wheel: { fontSize: typography.section.fontSize },
 }));

@@ -11,7 +11,7 @@ export const auth = {
   },
   code: {
     title: 'Check your e-mail',
-    message: 'We sent a six-digit code to <bold>{{email}}</bold>. It works for 10 minutes.',
+    message: 'We sent a six-digit code to <bold>{{email}}</bold>.\nIt works for 10 minutes.',
     label: 'Six-digit code',
     signIn: 'Sign in',
     resend: 'Send a new code',

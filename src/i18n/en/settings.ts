@@ -12,7 +12,7 @@ export const settings = {
     title: 'Country',
     search: 'Search countries',
     noMatch: 'No country matches that',
-    note: 'Costs will show in {{currency}}.',
+    note: 'Costs will use the {{currency}}.',
   },
   language: {
     title: 'Recipe language',
@@ -61,7 +61,7 @@ export const settings = {
   speechRate: {
     title: 'Reading speed',
     value: '{{rate}}×',
-    note: 'How fast the steps are read aloud while you cook.',
+    note: 'How fast recipe steps are read aloud.',
     decrease: 'Slower',
     increase: 'Faster',
     playSample: 'Hear a sample',

@@ -21,7 +21,7 @@ export function useCountdown(durationSeconds: number): Countdown {
   useEffect(() => {
     if (!isRunning) return;
     const timer = setInterval(() => {
-      // The absolute value keeps a clock that is set back from extending the wait by as much.
+      // Without `abs`, setting the clock back an hour would add an hour to the countdown.
       setElapsedSeconds(Math.floor(Math.abs(getDeviceTimeMs() - startTimeMs) / MS_PER_SECOND));
     }, TICK_INTERVAL_MS);
     return () => clearInterval(timer);

@@ -22,12 +22,10 @@ export function PrivacyScreen(): ReactElement {
     <Screen>
       <ScreenHeader dismissal="back" title={t('privacy.title')} />
       <ScreenScrollView>
-        <GradientView gradient="surprise" style={styles.summary}>
+        <GradientView gradient="filling" style={styles.summary}>
           <View style={styles.summaryText}>
             <AppText variant="heading">{t('privacy.summaryTitle')}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {t('privacy.summary')}
-            </AppText>
+            <AppText variant="caption">{t('privacy.summary')}</AppText>
           </View>
           <Illustration source={sceneIllustrations.shield} size={72} />
         </GradientView>

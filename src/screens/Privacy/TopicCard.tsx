@@ -20,14 +20,19 @@ export function TopicCard({ topic, icon }: Props): ReactElement {
     <Card style={styles.card}>
       <View style={styles.header}>
         <IconTile icon={icon} />
-        <AppText role="heading" variant="section" style={styles.title}>
+        <AppText role="heading" variant="section" style={styles.text}>
           {t(`privacy.topics.${topic}.title`)}
         </AppText>
       </View>
       {t(`privacy.topics.${topic}.points`, { returnObjects: true }).map((point) => (
-        <AppText key={point} color="textSecondary">
-          {point}
-        </AppText>
+        <View key={point} style={styles.point}>
+          <AppText aria-hidden variant="bodyBold" color="success">
+            •
+          </AppText>
+          <AppText color="textSecondary" style={styles.text}>
+            {point}
+          </AppText>
+        </View>
       ))}
     </Card>
   );
@@ -36,5 +41,6 @@ export function TopicCard({ topic, icon }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 10, padding: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  point: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1 },
 });

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiErrorCode } from '../../api/apiError';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FieldError } from '../../components/FieldError';
 import { Notice } from '../../components/Notice';
 import { ManagePlanButton } from '../../components/plans/ManagePlanButton';
 import { useRequest } from '../../hooks/useRequest';
 import { useAuth, useSession } from '../../session/contexts';
 import { useEntitlement } from '../../session/useUserState';
+import { GuardedConfirmSheet } from './GuardedConfirmSheet';
 
 /** Without the server's own response, it may have deleted the account. */
 const UNCONFIRMED_ERROR_CODES: ApiErrorCode[] = ['timeout', 'network_error', 'invalid_response'];
@@ -31,7 +31,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   }
 
   return (
-    <ConfirmSheet
+    <GuardedConfirmSheet
       title={t('settings.deleteAccount.title')}
       message={t('settings.deleteAccount.message')}
       confirmLabel={t('settings.deleteAccount.confirm')}
@@ -53,6 +53,6 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
           <ManagePlanButton />
         </>
       )}
-    </ConfirmSheet>
+    </GuardedConfirmSheet>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PlanStatusCard } from '../../components/plans/PlanStatusCard';
 import { PreferenceRows } from '../../components/preferences/PreferenceRows';
+import { SheetRow } from '../../components/preferences/SheetRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -11,6 +12,8 @@ import { useSession } from '../../session/contexts';
 import { useProfile } from '../../session/useUserState';
 import { updateProfile } from '../../store/profile';
 import { AccountRows } from './AccountRows';
+import { formatSpeechRate } from './formatSpeechRate';
+import { SpeechRateSheet } from './SpeechRateSheet';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +25,14 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView>
         <PlanStatusCard />
         <SectionHeader title={t('settings.recipesSection')} />
-        <PreferenceRows preferences={profile} onChange={(fields) => updateProfile(store, fields)} />
+        <PreferenceRows preferences={profile} onChange={(fields) => updateProfile(store, fields)}>
+          <SheetRow
+            icon="volume-high-outline"
+            label={t('settings.speechRate.title')}
+            value={formatSpeechRate(profile.speechRate)}
+            renderSheet={(closeSheet) => <SpeechRateSheet onClose={closeSheet} />}
+          />
+        </PreferenceRows>
         <SectionHeader title={t('settings.accountSection')} detail={credentials.email} />
         <AccountRows />
       </ScreenScrollView>

@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useRequest } from '../../hooks/useRequest';
 import { useAuth, useSession } from '../../session/contexts';
 import { useUserState } from '../../session/useUserState';
 import { countUnsyncedChanges } from '../../store/userState';
 import { trySyncRecords } from '../../sync/trySyncRecords';
+import { GuardedConfirmSheet } from './GuardedConfirmSheet';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
 
   if (hasTriedSync && unsyncedCount > 0) {
     return (
-      <ConfirmSheet
+      <GuardedConfirmSheet
         title={t('settings.signOut.unsyncedTitle', { count: unsyncedCount })}
         message={t('settings.signOut.unsyncedMessage')}
         confirmLabel={t('settings.signOut.discard')}
@@ -43,7 +43,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
     );
   }
   return (
-    <ConfirmSheet
+    <GuardedConfirmSheet
       title={t('settings.signOut.title')}
       message={t('settings.signOut.message')}
       confirmLabel={t('settings.signOut.confirm')}

@@ -38,7 +38,7 @@ it('names the currency of the selected country', async () => {
 
   await pressButton('Done');
 
-  expect(screen.getByText('Costs will show in Japanese Yen (¥).')).toBeOnTheScreen();
+  expect(screen.getByText('Costs will use the Japanese Yen (¥).')).toBeOnTheScreen();
 });
 
 it.each([1, 2])('shows the AI disclosure with its button at font scale %d', async (fontScale) => {

@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, pressButton, renderSignedInApp } from '../../renderApp';
+import type { AccountData } from '../../testServices';
+
+export async function openSettings(accountData?: AccountData) {
+  const services = await renderSignedInApp(accountData);
+  await pressButton('Settings');
+  return services;
+}
+
+export async function openSettingsRow(label: string, accountData?: AccountData) {
+  const services = await openSettings(accountData);
+  await pressButton(label);
+  return services;
+}
+
+/** Waits until the press no longer counts as part of a double tap. */
+export async function pressConfirmButton(label: string) {
+  await advanceTime(400);
+  await pressButton(label);
+}
+
+export function queryWelcomeButton() {
+  return screen.queryByRole('button', { name: 'Send me a code' });
+}
