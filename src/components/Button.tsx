@@ -93,5 +93,5 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   tinted: { backgroundColor: colors.brandTint },
   destructive: { backgroundColor: colors.errorTint },
-  disabled: { backgroundColor: colors.border },
+  disabled: { backgroundColor: colors.disabled },
 }));

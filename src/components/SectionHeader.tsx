@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
@@ -12,6 +12,7 @@ interface Props {
 
 export function SectionHeader({ title, detail }: Props): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <View style={styles.accent} />
@@ -19,7 +20,12 @@ export function SectionHeader({ title, detail }: Props): ReactElement {
         {title}
       </AppText>
       {detail ? (
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.detail}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={fontScale > 1 ? 3 : 1}
+          style={styles.detail}
+        >
           {detail}
         </AppText>
       ) : null}

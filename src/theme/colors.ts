@@ -15,6 +15,7 @@ const lightColors = {
   card: '#FFFFFF',
   muted: '#F0F3F6',
   border: '#E2E7EA',
+  disabled: '#E2E7EA',
   /** The surface of the quota banner and toasts, whose content uses the dark scheme. */
   statusCard: '#121212',
   text: '#121212',
@@ -37,6 +38,7 @@ const darkColors: Colors = {
   card: '#262626',
   muted: '#333333',
   border: '#3D3D3D',
+  disabled: '#1C1C1C',
   statusCard: '#2E2E2E',
   text: '#FFFFFF',
   textSecondary: '#B4BCC6',

@@ -42,7 +42,7 @@ export const common = {
     storageReset:
       'The data on this phone was damaged, so we fetched it again. Check your latest changes.',
   },
-  firstSync: { loading: 'Opening your kitchen…', failedTitle: 'We can’t reach your kitchen' },
+  firstSync: { loading: 'Opening your kitchen…', failedTitle: 'Your kitchen didn’t load' },
   recovery: {
     title: 'That boiled over',
     message: 'Something went wrong on this screen. Your kitchen and recipes are safe.',
