@@ -67,7 +67,7 @@ export function StepPage({
               <Notice
                 tone="warning"
                 icon="volume-mute-outline"
-                message={t(`cooking.${voiceProblem}`, { language: LANGUAGES[language].nativeName })}
+                message={t(`cooking.${voiceProblem}`, { language: LANGUAGES[language].englishName })}
               />
             )}
             <Animated.View entering={FadeIn.duration(durationsMs.short)}>

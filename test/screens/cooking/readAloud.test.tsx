@@ -149,7 +149,7 @@ describe('voices', () => {
     expect(speech.getSpokenTexts()).toEqual(ZULU_RECIPE.englishSteps);
   });
 
-  it.each([/no isiZulu voice/, 'Thosa u-anyanisi.'])(
+  it.each([/no Zulu voice/, 'Thosa u-anyanisi.'])(
     'shows %s while reading in English',
     async (expectedText) => {
       await startCooking(ZULU_RECIPE);
