@@ -5,7 +5,6 @@ import {
   createRecipe,
   createSavedRecipe,
 } from '../../test/factories';
-import type { FakeServer } from '../../test/fakes/server';
 import { createSyncedSession, getPantryNames, putPantryItem } from '../../test/testSession';
 import { applyServerData } from '../store/serverData';
 import { countUnsyncedChanges } from '../store/userState';
@@ -15,14 +14,6 @@ const rice = createPantryItem('rice', {
   addedAt: '2027-01-01T00:00:00.000Z',
   quantityText: '1 kg',
 });
-
-function rejectPantryItem(server: FakeServer, id: string) {
-  const handleSync = server.getHandler('PUT /sync');
-  return server.setHandler('PUT /sync', (body, config) => ({
-    ...(handleSync({ ...body, changes: {} }, config) as object),
-    rejections: [{ id, reason: 'limit_reached' }],
-  }));
-}
 
 describe('the sync queue', () => {
   it('drops an acknowledged change', async () => {
@@ -61,7 +52,7 @@ describe('the sync queue', () => {
   it('uploads a rejected change once the server accepts it', async () => {
     const { session, server } = await createSyncedSession();
     putPantryItem(session, rice);
-    const restoreHandler = rejectPantryItem(server, rice.id);
+    const restoreHandler = server.rejectPantryChanges();
     await session.syncRecords();
     restoreHandler();
 

@@ -63,6 +63,14 @@ export class FakeServer extends FakeHttpServer {
     return this.entitlement;
   }
 
+  /** Answers as a server whose pantry is full. Returns a function that restores the handler. */
+  rejectPantryChanges() {
+    return this.setHandler('PUT /sync', ({ sinceRevision, changes }: SyncRequest) => ({
+      ...this.handleSync({ sinceRevision, changes: { ...changes, pantryItems: [] } }),
+      rejections: changes.pantryItems?.map(({ id }) => ({ id, reason: 'limit_reached' })),
+    }));
+  }
+
   private handleGeneration({ id, pantry }: GenerationRequest) {
     let generation = this.generations.find((stored) => stored.id === id);
     if (!generation) {
