@@ -35,6 +35,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'sync', testDir: 'e2e/sync' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000 },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, options]) => ({
       name: `screenshots-${variant}`,
       testDir: 'e2e/screenshots',
