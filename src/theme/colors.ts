@@ -64,7 +64,7 @@ export const gradients = {
   brand: { colors: ['#1FDDAA', '#00C896'], scheme: 'light' },
   quickest: { colors: ['#5FE8C2', '#00C896'], scheme: 'light' },
   filling: { colors: ['#FFE2A8', '#FFB85C'], scheme: 'light' },
-  surprise: { colors: ['#121212', '#1B4036'], scheme: 'dark' },
+  surprise: { colors: ['#1A211F', '#1B4036'], scheme: 'dark' },
 } satisfies Record<string, Gradient>;
 
 export type GradientName = keyof typeof gradients;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import type { ColorName } from '../../theme/colors';
+import { palettes, type ColorName } from '../../theme/colors';
 import { durationsMs, radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles, SchemeContext } from '../../theme/useColors';
 import { AppText } from '../AppText';
@@ -55,6 +55,8 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: spacing.gutter,
     marginVertical: spacing.sm,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: palettes.dark.border,
     backgroundColor: colors.statusCard,
     boxShadow: '0 6px 18px rgba(0, 0, 0, 0.25)',
   },
