@@ -11,7 +11,7 @@ import type { EntryDraft } from './useEntryDraft';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 /** Three lines. Longer text scrolls, so the screen's footer stays visible. */
-const MAX_INPUT_HEIGHT = 92;
+const MAX_INPUT_HEIGHT = 84;
 
 interface Props extends Pick<EntryPreviewProps, 'getEntryNotes'> {
   draft: EntryDraft;
@@ -76,6 +76,8 @@ export function EntryField({
           returnKeyType="done"
           autoCapitalize="none"
           autoComplete="off"
+          // Autocorrect would replace food names such as "amasi" and "samp".
+          autoCorrect={false}
           onChangeText={handleChangeText}
           onSubmitEditing={handleReturn}
           trailing={hasText || hadText ? addButton : emptyButton}
@@ -91,5 +93,6 @@ export function EntryField({
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
-  input: { maxHeight: MAX_INPUT_HEIGHT },
+  // Scrolled text is drawn over the padding, so a margin keeps it off the border.
+  input: { maxHeight: MAX_INPUT_HEIGHT, marginVertical: 5, paddingVertical: spacing.md },
 });

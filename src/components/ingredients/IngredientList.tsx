@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme/metrics';
 import { CardRow } from '../CardRow';
@@ -78,7 +78,7 @@ export function IngredientList<Item extends ListItem>({
       // The default would keep a row that is inserted at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       style={styles.list}
       contentContainerStyle={styles.content}
     />

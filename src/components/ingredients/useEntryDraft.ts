@@ -7,6 +7,7 @@ import {
   type IngredientEntry,
 } from '../../domain/ingredientEntry';
 import { playHaptic } from '../playHaptic';
+import { hideToast } from '../toast/toast';
 import { describeRejections, showEditToast, type EditSummary, type ListName } from './editMessages';
 
 export interface EntryDraft {
@@ -41,10 +42,11 @@ export function useEntryDraft(
     showEditToast(shouldToastRejections ? summary : { ...summary, rejections: [] }, listName);
   }
 
-  return {
-    text,
-    error,
-    setText: (nextText) => setDraft({ text: nextText, error: '' }),
-    submitText,
-  };
+  function setText(nextText: string): void {
+    // Above the keyboard, the toast of the previous add would cover the preview.
+    if (text === '') hideToast();
+    setDraft({ text: nextText, error: '' });
+  }
+
+  return { text, error, setText, submitText };
 }

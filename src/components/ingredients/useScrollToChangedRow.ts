@@ -3,9 +3,6 @@ import { useEffect, useRef, type RefObject } from 'react';
 
 import type { ListItem, ListRow } from './listRows';
 
-/** The fraction of the viewport above the row. The toast covers the bottom. */
-const VIEW_POSITION = 0.3;
-
 /** Scrolls the first added, merged or edited row into view. Returns the ref for the list. */
 export function useScrollToChangedRow<Item extends ListItem>(
   items: Item[],
@@ -23,13 +20,17 @@ export function useScrollToChangedRow<Item extends ListItem>(
         Date.parse(row.item.updatedAt) > handledUpdateMs.current,
     );
     handledUpdateMs.current = latestUpdateMs;
-    if (index === -1 || !listRef.current) return;
+    const changedRow = rows[index];
+    if (changedRow?.type !== 'item' || !listRef.current) return;
 
     // The first and last visible rows are partly hidden, and the toast covers one more.
     const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
-    if (index <= startIndex || index >= endIndex - 1) {
-      void listRef.current.scrollToIndex({ index, animated: true, viewPosition: VIEW_POSITION });
-    }
+    if (index > startIndex && index < endIndex - 1) return;
+    // A section's first row is shown with its header.
+    void listRef.current.scrollToIndex({
+      index: changedRow.isFirst ? index - 1 : index,
+      animated: true,
+    });
   }, [rows, latestUpdateMs]);
 
   return listRef;

@@ -14,7 +14,7 @@ export const kitchen = {
   quota: {
     remaining: '{{count}} left',
     free: { long: 'of {{limit}} free rounds of ideas', short: 'of {{limit}} free rounds' },
-    paid: { long: 'of {{limit}} monthly rounds', short: 'of {{limit}} rounds' },
+    paid: { long: 'of {{limit}} rounds a month', short: 'of {{limit}} rounds' },
     plans: 'Plans',
   },
   field: {
@@ -41,7 +41,7 @@ export const kitchen = {
     namePlaceholder: 'What is it?',
     quantity: 'Quantity',
     quantityPlaceholder: 'Optional, like 500 g',
-    leftoverCaption: 'Already cooked, so ideas use it first',
+    leftoverCaption: 'Your ideas will use it first',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you changed hasn’t been saved.',
     discard: 'Discard',
@@ -58,7 +58,7 @@ export const kitchen = {
     added: 'Added {{names}}.',
     merged: 'Merged with the {{names}} you already had.',
     truncated: 'The quantity of {{names}} got too long, so we dropped its oldest part.',
-    limit_reached: 'Not added: {{names}}. Your kitchen is full at 200 items.',
+    limit_reached: 'Not added: {{names}}. Your kitchen holds 200 items, so delete some first.',
     name_too_long: 'Not added: {{names}}. Keep each name to 60 characters.',
     quantity_too_long: 'Not added: {{names}}. Keep each quantity to 120 characters.',
     deleted: '{{name}} deleted',

@@ -21,7 +21,7 @@ export const shopping = {
   },
   result: {
     merged: 'Merged with the {{names}} already on your list.',
-    limit_reached: 'Not added: {{names}}. Your list is full at 200 items.',
+    limit_reached: 'Not added: {{names}}. Your list holds 200 items, so delete some first.',
     checkedOff: '{{name}} moved to Kitchen',
     checkedOffTruncated:
       '{{name}} moved to Kitchen. The quantity got too long, so we dropped its oldest part.',

@@ -9,6 +9,9 @@ import { sceneIllustrations } from '../../theme/illustrations';
 import { spacing } from '../../theme/metrics';
 import { StarterChips } from './StarterChips';
 
+/** Two rows of chips. */
+const COMPACT_STARTER_COUNT = 4;
+
 /** On a short screen the starters take priority over the illustration. */
 export function EmptyKitchen({ onAddStarter }: { onAddStarter: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +28,10 @@ export function EmptyKitchen({ onAddStarter }: { onAddStarter: () => void }): Re
         {t('kitchen.empty')}
       </AppText>
       <View style={styles.starters}>
-        <StarterChips onAdd={onAddStarter} />
+        <StarterChips
+          maxCount={isCompactHeight ? COMPACT_STARTER_COUNT : undefined}
+          onAdd={onAddStarter}
+        />
       </View>
     </View>
   );

@@ -10,8 +10,18 @@ import type { PantryItem } from '../../domain/types';
 import { spacing } from '../../theme/metrics';
 import { useAgeInDays } from './useAgeInDays';
 
-/** With larger text the badge leaves the name no room, so the caption states the flag. */
 const MAX_BADGE_FONT_SCALE = 1.3;
+const NARROW_SCREEN_WIDTH = 360;
+const SHORT_NAME_LENGTH = 12;
+
+/** Where the badge would break up `name`, the caption states the leftover flag instead. */
+function useCanFitBadge(name: string): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    fontScale <= MAX_BADGE_FONT_SCALE &&
+    (width >= NARROW_SCREEN_WIDTH || name.length <= SHORT_NAME_LENGTH)
+  );
+}
 
 interface Props {
   item: PantryItem;
@@ -21,9 +31,9 @@ interface Props {
 export const PantryRow = memo(function PantryRow({ item, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const ageInDays = useAgeInDays(item.addedAt);
-  const hasRoomForBadge = useWindowDimensions().fontScale <= MAX_BADGE_FONT_SCALE;
+  const canFitBadge = useCanFitBadge(item.name);
   const details = [
-    item.isLeftover && !hasRoomForBadge && t('kitchen.leftover'),
+    item.isLeftover && !canFitBadge && t('kitchen.leftover'),
     item.quantityText,
     item.isLeftover && t('kitchen.age', { count: ageInDays }),
   ];
@@ -35,7 +45,7 @@ export const PantryRow = memo(function PantryRow({ item, onEdit }: Props): React
       style={styles.row}
     >
       <IngredientSummary item={item} details={details} />
-      {item.isLeftover && hasRoomForBadge && (
+      {item.isLeftover && canFitBadge && (
         <Badge label={t('kitchen.leftover')} style={styles.badge} />
       )}
       <UnsyncedMark recordId={item.id} />

@@ -12,8 +12,13 @@ import { useSession } from '../../session/contexts';
 import { useProfile, useRecords } from '../../session/useUserState';
 import { addEntriesWithFeedback } from './addEntriesWithFeedback';
 
+interface Props {
+  maxCount?: number;
+  onAdd?: () => void;
+}
+
 /** One chip for each common food that the pantry lacks. A press adds that food. */
-export function StarterChips({ onAdd }: { onAdd?: () => void }): ReactElement[] {
+export function StarterChips({ maxCount, onAdd }: Props): ReactElement[] {
   const { t } = useTranslation();
   const { store } = useSession();
   const { language } = useProfile();
@@ -27,6 +32,7 @@ export function StarterChips({ onAdd }: { onAdd?: () => void }): ReactElement[] 
   return getStarterNames(language)
     .map((name) => ({ name, quantityText: null, isLeftover: false }))
     .filter((entry) => !findPantryItem(items, entry, language))
+    .slice(0, maxCount)
     .map((entry) => (
       <Chip
         key={entry.name}

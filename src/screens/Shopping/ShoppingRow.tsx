@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,9 @@ interface Props {
 export const ShoppingRow = memo(function ShoppingRow({ item, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
+  // An id rather than a flag, because the list recycles this component.
+  const [checkedId, setCheckedId] = useState<string | null>(null);
+  const isChecked = item.isDeleted && item.id === checkedId;
 
   function checkOffItem(): void {
     const result = checkOffShoppingItem(store, item.id);
@@ -35,6 +38,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item, onEdit }: Props): R
     }
     const outcome = result.truncatedNames.length > 0 ? 'checkedOffTruncated' : 'checkedOff';
     const message = t(`shopping.result.${outcome}`, { name: capitalizeName(item.name) });
+    setCheckedId(item.id);
     playHaptic();
     showToast({ tone: 'success', message, onUndo: result.undo });
   }
@@ -43,12 +47,12 @@ export const ShoppingRow = memo(function ShoppingRow({ item, onEdit }: Props): R
     <View style={styles.row}>
       <Touchable
         role="checkbox"
-        aria-checked={item.isDeleted}
+        aria-checked={isChecked}
         disabled={item.isDeleted}
         onPress={checkOffItem}
         style={styles.checkbox}
       >
-        <CheckMark isChecked={item.isDeleted} />
+        <CheckMark isChecked={isChecked} />
         <IngredientSummary item={item} details={[item.amount, item.recipeTitle]} />
         <UnsyncedMark recordId={item.id} />
       </Touchable>
