@@ -7,8 +7,7 @@ import { applyServerData } from '../store/serverData';
 import type { UserSession } from './userSession';
 
 /** The server's final answers. Resubmitting the transaction would not change them. */
-export type VerificationResult =
-  'confirmed' | 'purchase_owned_by_other_account' | 'invalid_purchase';
+type VerificationResult = 'confirmed' | 'purchase_owned_by_other_account' | 'invalid_purchase';
 
 async function requestVerification(
   { client, store }: UserSession,

@@ -6,7 +6,7 @@ export const plans = {
   names: { free: 'Free', home: 'Home', pro: 'Pro' },
   stores: { app_store: 'the App Store', google_play: 'Google Play' },
   planBadge: '{{plan}} plan',
-  roundsLeft: '{{remainingCount}} of {{periodLimit}} rounds left',
+  roundsLeft: '{{remainingCount}} of {{periodLimit}} rounds\u00A0left',
   status: {
     none: 'See plans for more',
     renewing: 'Resets on {{date}}',
@@ -18,19 +18,18 @@ export const plans = {
   },
   summary: {
     badge: '{{plan}} plan · {{remainingCount}} left',
+    roundExplanation: 'Each round gives you three dishes.',
     freeTitle: 'Keep the ideas coming',
     exhaustedTitle: 'That’s all {{periodLimit}} rounds',
-    freeRemaining:
-      'You have {{remainingCount}} of your {{periodLimit}} free rounds left. Each round gives you three dishes.',
-    freeExhausted:
-      'You’ve used your {{periodLimit}} free rounds. Each round gives you three dishes.',
+    freeRemaining: 'You have {{remainingCount}} of your {{periodLimit}} free rounds left.',
+    freeExhausted: 'You’ve used your {{periodLimit}} free rounds.',
   },
   card: {
     rounds: '{{periodLimit}} rounds a month',
     dailyRounds: { home: 'About two a day', pro: 'About six a day' },
     period: 'a month',
-    current: 'Your plan',
-    next: 'Up next',
+    current: 'Current',
+    next: 'Next',
   },
   terms:
     'Renews every month until you cancel in your store account. Unused rounds don’t carry over; failed ones never count. Your kitchen, list and recipes stay free.',
@@ -41,11 +40,11 @@ export const plans = {
     },
     upgrade: {
       label: 'Upgrade to {{plan}}',
-      terms: 'Starts now, with credit for your unused days. {{price}} a month until you cancel.',
+      terms: 'Starts now, with credit for unused days.\n{{price}} a month until you cancel.',
     },
     downgrade: {
       label: 'Switch to {{plan}}',
-      terms: 'Starts on {{date}}, with nothing to pay today. {{price}} a month until you cancel.',
+      terms: 'Starts on {{date}}. No charge today.\n{{price}} a month until you cancel.',
     },
   },
   progress: {
@@ -65,13 +64,12 @@ export const plans = {
     managePlan: 'Manage my plan',
   },
   notices: {
-    offline: 'You’re offline. Connect to choose or change a plan.',
+    offline: 'You’re offline. Connect to choose a plan.',
     storeUnavailable:
       'The store isn’t available on this phone right now. Check that you’re signed in to it.',
     otherStore: 'You pay for your plan through {{store}}. Change it there, so you don’t pay twice.',
     paymentProblem: 'Your last payment didn’t go through. Update your details in {{store}}.',
-    unconfirmed:
-      'Your payment is safe. We’re still confirming it with the store, so there’s no need to pay again.',
+    unconfirmed: 'Your payment is safe. We’re still confirming it, so you needn’t pay again.',
     otherAccount: errors.purchase_owned_by_other_account,
     pending: 'Waiting for approval. Your plan starts as soon as the store takes the payment.',
     unchanged: 'The store hasn’t changed your plan yet. If you’ve paid, tap Restore in a minute.',

@@ -44,7 +44,15 @@ export function PlanCard({
       <CheckMark isChecked={isSelected} />
       <View style={styles.content}>
         <View>
-          <AppText variant="heading">{t(`plans.names.${plan}`)}</AppText>
+          <View style={styles.name}>
+            <AppText variant="heading">{t(`plans.names.${plan}`)}</AppText>
+            {isCurrentOrNextPlan(entitlement, plan) && (
+              <Badge
+                label={t(entitlement.plan === plan ? 'plans.card.current' : 'plans.card.next')}
+                style={styles.badge}
+              />
+            )}
+          </View>
           <AppText variant={isCompact ? 'captionBold' : 'bodyBold'}>
             {t('plans.card.rounds', { periodLimit: PERIOD_LIMITS[plan] })}
           </AppText>
@@ -56,12 +64,6 @@ export function PlanCard({
         </View>
         <PlanPrice plan={plan} priceState={priceState} />
       </View>
-      {isCurrentOrNextPlan(entitlement, plan) && (
-        <Badge
-          label={t(entitlement.plan === plan ? 'plans.card.current' : 'plans.card.next')}
-          style={styles.badge}
-        />
-      )}
     </Touchable>
   );
 }
@@ -90,5 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  badge: { position: 'absolute', top: -12, right: spacing.lg },
+  name: { flexDirection: 'row', gap: 6 },
+  badge: { alignSelf: 'center', paddingHorizontal: 6, paddingVertical: 2 },
 }));

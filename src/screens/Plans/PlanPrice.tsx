@@ -27,5 +27,5 @@ export function PlanPrice({ plan, priceState }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  price: { alignItems: 'flex-end' },
+  price: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

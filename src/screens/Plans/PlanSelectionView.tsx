@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { getSuggestedPlan, PAID_PLANS, type PaidPlan } from '../../domain/plans';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useEntitlement } from '../../session/useUserState';
 import { spacing } from '../../theme/metrics';
+import { AnnouncedNotice } from './AnnouncedNotice';
 import { PlanCard } from './PlanCard';
 import { PlanSummary } from './PlanSummary';
 import { PrimaryAction } from './PrimaryAction';
@@ -29,15 +29,14 @@ export function PlanSelectionView({ header, flow }: Props): ReactElement {
   const entitlement = useEntitlement();
   const data = usePlansData();
   const notice = usePlansNotice(flow, data.priceState);
+  const noticeMessage = notice?.message;
   const scrollView = useRef<ScrollView>(null);
   const [pressedPlan, setPressedPlan] = useState<PaidPlan | null>(null);
   const selectedPlan = pressedPlan ?? getSuggestedPlan(entitlement);
 
   useEffect(() => {
-    if (!notice?.message) return;
-    scrollView.current?.scrollTo({ y: 0 });
-    AccessibilityInfo.announceForAccessibility(notice.message);
-  }, [notice?.message]);
+    if (noticeMessage) scrollView.current?.scrollTo({ y: 0 });
+  }, [noticeMessage]);
 
   return (
     <Screen
@@ -50,8 +49,8 @@ export function PlanSelectionView({ header, flow }: Props): ReactElement {
     >
       {header}
       <ScreenScrollView ref={scrollView}>
-        {notice && <Notice {...notice} />}
-        <PlanSummary />
+        {notice && <AnnouncedNotice {...notice} />}
+        <PlanSummary isCompact={isCompact || notice !== null} />
         <View role="radiogroup" style={styles.cards}>
           {PAID_PLANS.map((plan) => (
             <PlanCard
@@ -64,17 +63,18 @@ export function PlanSelectionView({ header, flow }: Props): ReactElement {
             />
           ))}
         </View>
-        <AppText variant="caption" color="textSecondary" style={styles.terms}>
-          {t('plans.terms')}
-        </AppText>
-        {isCompact && <SecondaryActions flow={flow} />}
+        <View>
+          <AppText variant="caption" color="textSecondary" style={styles.terms}>
+            {t('plans.terms')}
+          </AppText>
+          {isCompact && <SecondaryActions flow={flow} />}
+        </View>
       </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // Leaves room for the badge on a card's top edge.
-  cards: { gap: spacing.lg, marginTop: spacing.xs },
+  cards: { gap: spacing.md },
   terms: { paddingHorizontal: spacing.xs },
 });

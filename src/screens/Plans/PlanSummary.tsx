@@ -10,41 +10,47 @@ import { Illustration } from '../../components/Illustration';
 import { formatSubscriptionStatus } from '../../components/plans/formatSubscriptionStatus';
 import { getSubscriptionStatus } from '../../domain/plans';
 import type { Entitlement } from '../../domain/types';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useEntitlement } from '../../session/useUserState';
 import { dishIllustrations } from '../../theme/illustrations';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 
-function getTitle({ plan, remainingCount, periodLimit }: Entitlement, t: TFunction): string {
-  if (plan === 'free') return t('plans.summary.freeTitle');
-  if (remainingCount === 0) return t('plans.summary.exhaustedTitle', { periodLimit });
-  return t('plans.roundsLeft', { remainingCount, periodLimit });
+function getHeadline(entitlement: Entitlement, t: TFunction): { badge: string; title: string } {
+  const { remainingCount, periodLimit } = entitlement;
+  const plan = t(`plans.names.${entitlement.plan}`);
+  const badge = t('plans.summary.badge', { plan, remainingCount });
+  if (entitlement.plan === 'free') return { badge, title: t('plans.summary.freeTitle') };
+  if (remainingCount === 0)
+    return { badge, title: t('plans.summary.exhaustedTitle', { periodLimit }) };
+  return {
+    badge: t('plans.planBadge', { plan }),
+    title: t('plans.roundsLeft', { remainingCount, periodLimit }),
+  };
 }
 
-function getMessage(entitlement: Entitlement, t: TFunction): string {
+function getMessage(entitlement: Entitlement, isCompact: boolean, t: TFunction): string {
   if (getSubscriptionStatus(entitlement) !== 'none') return formatSubscriptionStatus(entitlement);
   const { remainingCount, periodLimit } = entitlement;
   const key = remainingCount === 0 ? 'freeExhausted' : 'freeRemaining';
-  return t(`plans.summary.${key}`, { remainingCount, periodLimit });
+  const usage = t(`plans.summary.${key}`, { remainingCount, periodLimit });
+  return isCompact ? usage : `${usage} ${t('plans.summary.roundExplanation')}`;
 }
 
-export function PlanSummary(): ReactElement {
+export function PlanSummary({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCompact = useIsCompactHeight();
   const entitlement = useEntitlement();
-  const { plan, remainingCount } = entitlement;
+  const { badge, title } = getHeadline(entitlement, t);
   return (
     <GradientView gradient="surprise" style={[styles.card, isCompact && styles.compactCard]}>
-      <Badge label={t('plans.summary.badge', { plan: t(`plans.names.${plan}`), remainingCount })} />
+      <Badge label={badge} />
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText role="heading" variant={isCompact ? 'heading' : 'subtitle'}>
-            {getTitle(entitlement, t)}
+            {title}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {getMessage(entitlement, t)}
+            {getMessage(entitlement, isCompact, t)}
           </AppText>
         </View>
         {!isCompact && (

@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { hideToast } from '../../components/toast/toast';
 import type { PaidPlan } from '../../domain/plans';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEntitlement } from '../../session/useUserState';
 import { sceneIllustrations } from '../../theme/illustrations';
 
@@ -32,12 +32,12 @@ export function PurchaseSuccessView({ plan, closeLabel, onClose }: Props): React
   };
   const title = t(`plans.success.${timing}Title`, textValues);
 
+  useAnnouncement(title);
   useEffect(() => {
     // An automatic retry can succeed while the first attempt's error is still showing.
     hideToast();
     playHaptic();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  }, []);
 
   return (
     <Screen footer={<Button label={closeLabel} onPress={onClose} />}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../api/apiError';
@@ -44,8 +44,12 @@ export function usePurchaseFlow(): PurchaseFlow {
   const [step, setStep] = useState<Step | null>(null);
   const [outcome, setOutcome] = useState<Outcome>(null);
   const [requestedPlan, setRequestedPlan] = useState<PaidPlan | null>(null);
+  // Two taps can arrive before the render that disables the button.
+  const isRunning = useRef(false);
 
   async function runAttempt(firstStep: Step, attempt: () => Promise<Outcome>): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
     hideToast();
     setOutcome(null);
     setStep(firstStep);
@@ -56,6 +60,7 @@ export function usePurchaseFlow(): PurchaseFlow {
       const key = firstStep === 'purchasing' ? 'purchaseFailed' : 'storeFailed';
       showToast({ tone: 'error', message: t(`plans.toasts.${key}`) });
     } finally {
+      isRunning.current = false;
       setStep(null);
     }
   }

@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 function isPlansOpen() {
-  return queryButton('Restore') !== null;
+  return screen.queryByText('Restore', { includeHiddenElements: true }) !== null;
 }
 
 /** Runs `navigate` while the last generation is in progress, then completes the generation. */

@@ -120,7 +120,7 @@ describe('entitlement refresh', () => {
 
     await renderAndOpenPlans(services);
 
-    expect(screen.getByText('Home plan · 60 left')).toBeOnTheScreen();
+    expect(screen.getByText('60 of 60 rounds left')).toBeOnTheScreen();
   });
 
   it('shows a cancellation on the return from the store', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_CREDENTIALS } from '../../factories';
 import { createNetworkError, createResponseError } from '../../fakes/httpServer';
@@ -20,6 +20,17 @@ describe('purchasing', () => {
     await pressButton('Subscribe to Pro');
 
     expect(services.billing.purchase.mock.calls).toEqual([['pro', TEST_CREDENTIALS.userId]]);
+  });
+
+  it('opens one payment sheet for a double tap', async () => {
+    const button = screen.getByRole('button', { name: 'Subscribe to Home' });
+
+    await runAndSettle(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(services.billing.purchase).toHaveBeenCalledTimes(1);
   });
 
   it('disables the controls while the payment sheet is open', async () => {

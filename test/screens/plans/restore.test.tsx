@@ -17,7 +17,7 @@ it('applies the active purchase', async () => {
   await pressButton('Restore');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Your Pro plan is active/);
-  expect(screen.getByText('Pro plan · 200 left')).toBeOnTheScreen();
+  expect(screen.getByText('200 of 200 rounds left')).toBeOnTheScreen();
 });
 
 it('reports nothing to restore when the store has no purchase', async () => {

@@ -9,7 +9,7 @@ import { BillingError, type PurchaseResult, type StoreTransaction } from '../../
 import { PRODUCT_IDS } from './products';
 
 const PURCHASE_STATES = { purchased: 1, pending: 2 };
-// The values of SubscriptionProductReplacementParams. SubscriptionUpdateParams numbers them differently.
+// From SubscriptionProductReplacementParams. In SubscriptionUpdateParams, 5 charges the full price.
 const REPLACEMENT_MODES = { chargeProratedPrice: 2, deferred: 5 };
 const MONTHLY_BILLING_PERIOD = 'P1M';
 
