@@ -1,10 +1,20 @@
+import type { Page } from '@playwright/test';
+
 import {
   addIngredients,
   createIngredientList,
   dragRowLeft,
   getKitchenField,
 } from '../support/kitchen';
-import { expect, openApp, pressButton, test } from '../support/test';
+import { addShoppingItems } from '../support/shopping';
+import { expect, openApp, openTab, pressButton, test } from '../support/test';
+
+/** A merge scrolls the list to the merged row. */
+async function createScrolledList(page: Page) {
+  await addIngredients(page, createIngredientList(199));
+  await addIngredients(page, '2 jars spice blend B150');
+  await expect(page.getByRole('button', { name: /^Spice blend B150/ })).toBeInViewport();
+}
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, 'new');
@@ -30,11 +40,20 @@ test('the field keeps the focus between adds', async ({ page }) => {
 });
 
 test('an item added to a scrolled list is in the viewport', async ({ page }) => {
-  await addIngredients(page, createIngredientList(199));
-  await addIngredients(page, '2 jars spice blend B150');
-  await expect(page.getByRole('button', { name: /^Spice blend B150/ })).toBeInViewport();
+  await createScrolledList(page);
 
   await addIngredients(page, 'mangoes');
+
+  await expect(page.getByRole('button', { name: /^Mangoes/ })).toBeInViewport({ ratio: 1 });
+});
+
+test('an item checked off on another tab is in the viewport on return', async ({ page }) => {
+  await createScrolledList(page);
+  await openTab(page, 'Shopping');
+  await addShoppingItems(page, 'mangoes');
+  await page.getByRole('checkbox', { name: 'Mangoes' }).click();
+
+  await openTab(page, 'Kitchen');
 
   await expect(page.getByRole('button', { name: /^Mangoes/ })).toBeInViewport({ ratio: 1 });
 });

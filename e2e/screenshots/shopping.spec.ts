@@ -1,18 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { generateIdeas, openIdea } from '../support/ideas';
 import { addIngredients, createIngredientList, dragRowLeft, LONG_NAME } from '../support/kitchen';
 import { captureScreenshot } from '../support/screenshots';
+import { addShoppingItems, getShoppingField } from '../support/shopping';
 import { openApp, openTab, pressButton, test } from '../support/test';
-
-function getShoppingField(page: Page) {
-  return page.getByRole('textbox', { name: 'Add something to buy' });
-}
-
-async function addShoppingItems(page: Page, text: string) {
-  await getShoppingField(page).fill(text);
-  await pressButton(page, 'Add to list');
-}
 
 test('adding, editing and checking off', async ({ page }) => {
   await openApp(page, 'stocked');

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 
@@ -9,10 +10,13 @@ export function useScrollToChangedRow<Item extends ListItem>(
   rows: ListRow<Item>[],
 ): RefObject<FlashListRef<ListRow<Item>> | null> {
   const listRef = useRef<FlashListRef<ListRow<Item>>>(null);
+  const isFocused = useIsFocused();
   const latestUpdateMs = Math.max(0, ...items.map((item) => Date.parse(item.updatedAt)));
   const handledUpdateMs = useRef(latestUpdateMs);
 
   useEffect(() => {
+    // A detached list cannot scroll, so a change made on another screen waits for the focus.
+    if (!isFocused) return;
     const index = rows.findIndex(
       (row) =>
         row.type === 'item' &&
@@ -31,7 +35,7 @@ export function useScrollToChangedRow<Item extends ListItem>(
       index: changedRow.isFirst ? index - 1 : index,
       animated: true,
     });
-  }, [rows, latestUpdateMs]);
+  }, [isFocused, rows, latestUpdateMs]);
 
   return listRef;
 }

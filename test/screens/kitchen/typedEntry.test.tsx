@@ -94,7 +94,7 @@ describe('add field', () => {
 
     await pressButton('Add from a photo');
 
-    expect(screen.getByRole('heading', { name: 'Photograph ingredients' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
   });
 
   it('takes the focus when the route has shouldFocusField', async () => {
