@@ -39,5 +39,13 @@ const useStyles = createThemedStyles((colors) => ({
   row: { overflow: 'hidden', backgroundColor: colors.card },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.muted },
+  // Outside the layout, so that a recycled row's height does not depend on its position.
+  divider: {
+    position: 'absolute',
+    bottom: 0,
+    left: spacing.lg,
+    right: spacing.lg,
+    height: 1,
+    backgroundColor: colors.muted,
+  },
 }));
