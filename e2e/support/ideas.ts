@@ -6,7 +6,7 @@ import { expect, pressButton } from './test';
 
 export type SlotLabel = 'Quickest' | 'Most filling' | 'Something new';
 
-export function getIdeaCard(page: Page, slotLabel: SlotLabel) {
+function getIdeaCard(page: Page, slotLabel: SlotLabel) {
   return page.getByTestId('idea-card').filter({ hasText: slotLabel }).first();
 }
 
