@@ -24,7 +24,7 @@ function createShelf(names: string[]) {
 /** The children of a CSS grid that fills the photo. */
 const SUBJECTS = {
   fridge: FRIDGE_SHELVES.map(createShelf).join(''),
-  dish: `<div style="display: grid; place-items: center; padding-bottom: 360px;
+  dish: `<div style="display: grid; place-items: center; padding-bottom: 240px;
     background: repeating-linear-gradient(90deg, #b98654 0 236px, #8f623a 0 242px)">
     ${createImageTag('dishes/skillet', 1000)}</div>`,
   wall: '<div style="background: white"></div>',

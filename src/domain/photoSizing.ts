@@ -3,7 +3,7 @@ export interface Size {
   height: number;
 }
 
-export interface CropRectangle extends Size {
+interface CropRectangle extends Size {
   originX: number;
   originY: number;
 }

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +9,10 @@ import type { Recipe } from '../../domain/types';
 import { formatFullDate } from '../../i18n/formatDate';
 import { spacing } from '../../theme/metrics';
 import { getTextDirection, getTextStyle } from '../../theme/typography';
-import { useColors } from '../../theme/useColors';
+import { StampScrim } from './StampScrim';
 
 /** The photo width at which the stamp has the theme's own sizes. */
-const REFERENCE_WIDTH = 360;
+const REFERENCE_WIDTH = 350;
 const FADE_HEIGHT = 64;
 const BRAND_MARK_SIZE = 24;
 /** In code points. */
@@ -29,38 +28,34 @@ interface Props extends StampContent {
 }
 
 export function Stamp({ recipe: { title, language }, cookedAt, photoWidth }: Props): ReactElement {
-  const colors = useColors();
   const scale = photoWidth / REFERENCE_WIDTH;
   const variant = countCodePoints(title) > MAX_FULL_SIZE_TITLE_LENGTH ? 'section' : 'subtitle';
   const { fontSize = 0, lineHeight = 0, letterSpacing = 0 } = getTextStyle(variant, language);
   const alignSelf = getTextDirection(language) === 'rtl' ? 'flex-end' : 'flex-start';
   return (
-    <LinearGradient
-      colors={['transparent', colors.backdrop, colors.background]}
-      locations={[0, 0.45, 1]}
-      style={[
-        styles.stamp,
-        { gap: 6 * scale, padding: spacing.gutter * scale, paddingTop: FADE_HEIGHT * scale },
-      ]}
-    >
-      <Badge label={formatFullDate(cookedAt)} fixedScale={scale} style={{ alignSelf }} />
-      <AppText
-        variant={variant}
-        language={language}
-        allowFontScaling={false}
-        style={{
-          fontSize: fontSize * scale,
-          // A fractional height leaves a hairline at the edges of the gradient.
-          lineHeight: Math.round(lineHeight * scale),
-          letterSpacing: letterSpacing * scale,
-        }}
+    <View style={styles.stamp}>
+      <StampScrim />
+      <View
+        style={{ gap: 6 * scale, padding: spacing.gutter * scale, paddingTop: FADE_HEIGHT * scale }}
       >
-        {title}
-      </AppText>
-      <View style={{ alignSelf }}>
-        <BrandMark size={BRAND_MARK_SIZE * scale} />
+        <Badge label={formatFullDate(cookedAt)} fixedScale={scale} style={{ alignSelf }} />
+        <AppText
+          variant={variant}
+          language={language}
+          allowFontScaling={false}
+          style={{
+            fontSize: fontSize * scale,
+            lineHeight: lineHeight * scale,
+            letterSpacing: letterSpacing * scale,
+          }}
+        >
+          {title}
+        </AppText>
+        <View style={{ alignSelf }}>
+          <BrandMark size={BRAND_MARK_SIZE * scale} />
+        </View>
       </View>
-    </LinearGradient>
+    </View>
   );
 }
 

@@ -6,11 +6,15 @@ import type { CookEvent } from '../../domain/types';
 import { useServices, useSession } from '../../session/contexts';
 import { linkDishPhoto } from '../../store/cookEvents';
 
-export type DishPhotoState =
-  { status: 'camera' } | { status: 'saving' | 'failed' | 'saved'; uri: string };
+export interface PreviewState {
+  status: 'saving' | 'failed' | 'saved';
+  /** The stamped file once saved, and the unstamped photo before that. */
+  uri: string;
+}
+
+export type DishPhotoState = { status: 'camera' } | PreviewState;
 
 interface DishPhotoEditor {
-  /** The `uri` is the stamped file once saved, and the unstamped photo before that. */
   state: DishPhotoState;
   hasSavedPhoto: boolean;
   openCamera: () => void;

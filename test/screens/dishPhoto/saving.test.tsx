@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createCookEvent, createRecipe, TEST_CREDENTIALS } from '../../factories';
 import { getConvertedPhotoUri } from '../../fakes/photos';
-import { advanceTime, pressButton } from '../../renderApp';
+import { pressButton } from '../../renderApp';
 import type { TestServices } from '../../testServices';
 import { renderAppWithSavedRecipe } from '../cooking/startCooking';
 import { openRecipe } from '../openRecipe';
 import { emitPhotoEvent, openDishCamera, takeDishPhoto } from './support';
 
-const SYNC_WAIT_MS = 2000;
 const SAVE_ERROR_TEXT = /We couldn’t save your photo/;
 
 function getSavedSourceUris({ photos }: TestServices) {
@@ -20,7 +19,6 @@ describe('saving a dish photo', () => {
     const { photos, server } = await openDishCamera();
 
     await takeDishPhoto();
-    await advanceTime(SYNC_WAIT_MS);
 
     const [{ photoFileName }] = server.getRecords('cookEvents');
     expect(photoFileName).toMatch(/^[\w-]{1,80}\.jpg$/);

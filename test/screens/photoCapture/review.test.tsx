@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPantryItem } from '../../factories';
 import {
-  advanceTime,
   enterText,
   openTab,
   pressButton,
@@ -10,15 +9,7 @@ import {
   renderApp,
   runAndSettle,
 } from '../../renderApp';
-import type { TestServices } from '../../testServices';
 import { createDetectionServices, getReviewNames, openReview } from './support';
-
-const SYNC_WAIT_MS = 2000;
-
-async function getSyncedPantry({ server }: TestServices) {
-  await advanceTime(SYNC_WAIT_MS);
-  return server.getRecords('pantryItems');
-}
 
 describe('review', () => {
   it('marks and unchecks an item that is already in the pantry', async () => {
@@ -29,12 +20,12 @@ describe('review', () => {
   });
 
   it('adds only the checked items, with the source photo', async () => {
-    const services = await openReview();
+    const { server } = await openReview();
     await pressControl('checkbox', 'milk');
 
     await pressButton('Add 1 to my kitchen');
 
-    expect(await getSyncedPantry(services)).toMatchObject([
+    expect(server.getRecords('pantryItems')).toMatchObject([
       { name: 'tomatoes', quantityText: '4', source: 'photo' },
     ]);
   });
@@ -44,16 +35,16 @@ describe('review', () => {
       createPantryItem('Tomato', { quantityText: '1' }),
       createPantryItem('milk'),
     ];
-    const services = await openReview({ pantryItems });
+    const { server } = await openReview({ pantryItems });
     await pressControl('checkbox', 'tomatoes');
 
     await pressButton('Add 1 to my kitchen');
 
-    expect(await getSyncedPantry(services)).toMatchObject([{ quantityText: '1 + 4' }, {}]);
+    expect(server.getRecords('pantryItems')).toMatchObject([{ quantityText: '1 + 4' }, {}]);
   });
 
   it('adds the items once for a double tap', async () => {
-    const services = await openReview();
+    const { server } = await openReview();
     const button = screen.getByRole('button', { name: 'Add 2 to my kitchen' });
 
     await runAndSettle(() => {
@@ -61,7 +52,7 @@ describe('review', () => {
       fireEvent.press(button);
     });
 
-    expect(await getSyncedPantry(services)).toMatchObject([{ quantityText: '4' }, {}]);
+    expect(server.getRecords('pantryItems')).toMatchObject([{ quantityText: '4' }, {}]);
   });
 
   it('ends on the Kitchen tab, whichever tab opened the camera', async () => {
@@ -84,7 +75,7 @@ describe('review', () => {
   });
 
   it('adds an item with its edited name, quantity and leftover flag', async () => {
-    const services = await openReview();
+    const { server } = await openReview();
     await pressButton('Edit tomatoes, 4');
     await enterText('Name', 'tomato soup');
     await enterText('Quantity', '1 bowl');
@@ -93,7 +84,7 @@ describe('review', () => {
 
     await pressButton('Add 2 to my kitchen');
 
-    expect(await getSyncedPantry(services)).toMatchObject([
+    expect(server.getRecords('pantryItems')).toMatchObject([
       { name: 'tomato soup', quantityText: '1 bowl', isLeftover: true },
       { name: 'milk' },
     ]);
@@ -123,11 +114,11 @@ describe('review at the 200-item limit', () => {
   });
 
   it('adds the item that fits', async () => {
-    const services = await openReview({ pantryItems });
+    const { server } = await openReview({ pantryItems });
 
     await pressButton('Add 2 to my kitchen');
 
-    expect((await getSyncedPantry(services)).slice(199)).toMatchObject([{ name: 'tomatoes' }]);
+    expect(server.getRecords('pantryItems').slice(199)).toMatchObject([{ name: 'tomatoes' }]);
   });
 });
 
@@ -142,12 +133,12 @@ describe('leaving a review', () => {
   });
 
   it('closes without adding when the question is confirmed', async () => {
-    const services = await openReview();
+    const { server } = await openReview();
     await pressButton('Close');
 
     await pressButton('Discard them');
 
     expect(screen.getByRole('tab', { name: 'Kitchen' })).toBeSelected();
-    expect(await getSyncedPantry(services)).toEqual([]);
+    expect(server.getRecords('pantryItems')).toEqual([]);
   });
 });

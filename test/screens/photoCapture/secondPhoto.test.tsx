@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createResponseError } from '../../fakes/httpServer';
+import { CAMERA_PHOTO_URI } from '../../fakes/photos';
 import { pressButton, pressControl, runAndSettle } from '../../renderApp';
 import {
   createDetectedItem,
@@ -48,6 +49,18 @@ describe('a second photo', () => {
     await pressButton('Close');
 
     expectUnchangedReview();
+  });
+
+  it('is not sent when the camera is closed during the capture', async () => {
+    const { photos, server } = await openCameraFromReview();
+    let finishCapture = (_picture: { uri: string }) => {};
+    photos.takePictureAsync.mockReturnValue(new Promise((resolve) => (finishCapture = resolve)));
+    await pressButton('Take photo');
+    await pressButton('Close');
+
+    await runAndSettle(() => finishCapture({ uri: CAMERA_PHOTO_URI }));
+
+    expect(server.getRequestBodies(DETECT_ROUTE)).toHaveLength(1);
   });
 
   it.each([
