@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from './components/toast/ToastHost';
+import { ScreenToastHost } from './components/toast/ScreenToastHost';
 import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/services';
@@ -27,7 +27,7 @@ export function App({ services }: { services: Services }): ReactElement {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <RootNavigator />
-                <ToastHost edge="bottom" />
+                <ScreenToastHost />
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

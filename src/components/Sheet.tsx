@@ -5,11 +5,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durationsMs, radii, spacing } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './openSheets';
 import { ScreenScrollView } from './ScreenScrollView';
+import { durationsMs, radii, spacing } from '../theme/metrics';
+import { createThemedStyles } from '../theme/useColors';
 import { ToastHost } from './toast/ToastHost';
 
 const ENTRY_OFFSET = 64;
@@ -26,6 +27,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isTopmost } = useSheetRegistration();
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -57,7 +59,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost edge="top" />
+      {isTopmost && <ToastHost position={{ top: insets.top }} />}
     </Modal>
   );
 }

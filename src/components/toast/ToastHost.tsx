@@ -1,32 +1,22 @@
-import { useEffect, useId, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import FlashMessage from 'react-native-flash-message';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastStore } from './toast';
 import { ToastCard } from './ToastCard';
 
-/** The app has one host, and each sheet has its own, because a native modal covers the app. */
-export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
-  const hostId = useId();
-  const flashMessage = useRef<FlashMessage>(null);
-  const { toast, hostIds, footerHeight, bottomBarHeight } = useToastStore();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const { top } = useSafeAreaInsets();
-  const message = hostIds.at(-1) === hostId ? toast?.message : undefined;
+interface Props {
+  position: { top: number } | { bottom: number };
+}
 
-  useEffect(() => {
-    useToastStore.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
-    return () =>
-      useToastStore.setState((state) => ({ hostIds: state.hostIds.filter((id) => id !== hostId) }));
-  }, [hostId]);
+export function ToastHost({ position }: Props): ReactElement {
+  const flashMessage = useRef<FlashMessage>(null);
+  const message = useToastStore((state) => state.toast?.message);
 
   useEffect(() => {
     if (message) flashMessage.current?.showMessage({ message });
     else flashMessage.current?.hideMessage();
   }, [message]);
 
-  const bottom = footerHeight + Math.max(bottomBarHeight, keyboardHeight);
   return (
     <FlashMessage
       ref={flashMessage}
@@ -35,7 +25,7 @@ export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
       autoHide={false}
       // The library drops a message that arrives during its hide animation.
       animated={false}
-      position={edge === 'top' ? { top } : { bottom }}
+      position={position}
       MessageComponent={ToastCard}
     />
   );

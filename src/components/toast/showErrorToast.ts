@@ -1,6 +1,6 @@
+import { showToast } from './toast';
 import { getApiErrorCode } from '../../api/apiError';
 import { i18n } from '../../i18n/i18n';
-import { showToast } from './toast';
 
 /** Shows the app's text for a caught `ApiError`, and rethrows any other error. */
 export function showErrorToast(error: unknown): void {

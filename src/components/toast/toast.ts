@@ -13,8 +13,6 @@ export interface Toast {
 
 interface ToastState {
   toast: Toast | null;
-  /** The mounted hosts. Only the last one, which is the topmost, shows the toast. */
-  hostIds: string[];
   /** What the focused screen has at its bottom edge, which the toast must not cover. */
   footerHeight: number;
   bottomBarHeight: number;
@@ -22,7 +20,6 @@ interface ToastState {
 
 export const useToastStore = create<ToastState>(() => ({
   toast: null,
-  hostIds: [],
   footerHeight: 0,
   bottomBarHeight: 0,
 }));

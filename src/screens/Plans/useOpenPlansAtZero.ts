@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import { useToastStore } from '../../components/toast/toast';
+import { useHasOpenSheet } from '../../components/openSheets';
 import { useSession } from '../../session/contexts';
 import { useEntitlement, useSessionStatus } from '../../session/useUserState';
 
@@ -24,8 +24,7 @@ function useFinalGenerationId(): string | null {
 /** False on the camera, in Cooking, and on any other screen or sheet that the user has opened. */
 function useCanOpenPlans(): boolean {
   const topRouteName = useNavigationState((state) => state.routes[state.index]?.name);
-  // Each sheet mounts a toast host in addition to the app's.
-  const isSheetOpen = useToastStore((state) => state.hostIds.length > 1);
+  const isSheetOpen = useHasOpenSheet();
   const isGenerating = useSessionStatus((status) => status.isGenerating);
   // An open Plans screen takes the parameter, instead of opening again after it is closed.
   return (topRouteName === 'Tabs' || topRouteName === 'Plans') && !isSheetOpen && !isGenerating;
