@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import {
   use,
@@ -31,6 +32,7 @@ interface Props extends PropsWithChildren {
 export function Screen({ footer, scheme, topEdgeScheme, children }: Props): ReactElement {
   const systemScheme = useScheme();
   const screenScheme = scheme ?? systemScheme;
+  const { background } = palettes[screenScheme];
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const tabBarHeight = use(BottomTabBarHeightContext);
@@ -53,7 +55,7 @@ export function Screen({ footer, scheme, topEdgeScheme, children }: Props): Reac
         behavior="padding"
         // The keyboard covers the bottom inset.
         keyboardVerticalOffset={-paddingBottom}
-        style={[styles.fill, { backgroundColor: palettes[screenScheme].background }]}
+        style={[styles.fill, { backgroundColor: background }]}
       >
         <View style={[styles.fill, { paddingTop, paddingBottom }]}>
           <View style={styles.fill}>{children}</View>
@@ -62,6 +64,7 @@ export function Screen({ footer, scheme, topEdgeScheme, children }: Props): Reac
               onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
               style={styles.footer}
             >
+              <LinearGradient colors={[`${background}00`, background]} style={styles.footerFade} />
               {footer}
             </View>
           ) : null}
@@ -73,6 +76,15 @@ export function Screen({ footer, scheme, topEdgeScheme, children }: Props): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Shows that the content continues under the footer.
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.md,
+    left: 0,
+    right: 0,
+    height: spacing.md,
+    pointerEvents: 'none',
+  },
   footer: {
     gap: 10,
     paddingHorizontal: spacing.gutter,
