@@ -1,21 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import {
-  generateIdeas,
-  getLongRecipeFields,
-  openIdea,
-  overrideRecipeLanguage,
-  rewriteRecipes,
-} from '../support/ideas';
+import { advanceToLastStep, startCooking } from '../support/cooking';
+import { getLongRecipeFields, overrideRecipeLanguage, rewriteRecipes } from '../support/ideas';
 import { captureScreenshot } from '../support/screenshots';
 import { openApp, pressButton, test } from '../support/test';
-
-async function startCooking(page: Page) {
-  await openApp(page, 'stocked');
-  await generateIdeas(page);
-  await openIdea(page, 'Most filling');
-  await pressButton(page, 'Start cooking');
-}
 
 /** Headless Chromium has no speech engine. This one never finishes an utterance. */
 async function installVoices(page: Page, languageTags: string[]) {
@@ -29,6 +17,7 @@ async function installVoices(page: Page, languageTags: string[]) {
 
 test('cooking a recipe', async ({ page }) => {
   await installVoices(page, ['en-ZA']);
+  await openApp(page, 'stocked');
   await startCooking(page);
   await captureScreenshot(page, 'cooking-first-step');
 
@@ -40,8 +29,7 @@ test('cooking a recipe', async ({ page }) => {
   await captureScreenshot(page, 'cooking-ingredients');
   await page.keyboard.press('Escape');
 
-  while (await page.getByRole('button', { name: 'Next' }).isVisible())
-    await pressButton(page, 'Next');
+  await advanceToLastStep(page);
   await captureScreenshot(page, 'cooking-last-step');
 
   await pressButton(page, 'I cooked this');
@@ -52,6 +40,7 @@ test('cooking a recipe', async ({ page }) => {
 test('an Arabic recipe without an Arabic voice', async ({ page }) => {
   await installVoices(page, ['en-ZA']);
   await overrideRecipeLanguage(page, 'ar');
+  await openApp(page, 'stocked');
   await startCooking(page);
   await pressButton(page, 'Read this step');
   await captureScreenshot(page, 'cooking-arabic');
@@ -63,6 +52,7 @@ test('a long recipe without a usable voice', async ({ page }) => {
     ...getLongRecipeFields(recipe),
     steps: Array(30).fill(recipe.steps.join(' ')),
   }));
+  await openApp(page, 'stocked');
   await startCooking(page);
   await pressButton(page, 'Read all');
   await captureScreenshot(page, 'cooking-long');

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import type { Language, Recipe } from '../../src/domain/types';
 import { API_URL } from './addresses';
 import { expect, pressButton } from './test';
+import type { Language, Recipe } from '../../src/domain/types';
 
 export type SlotLabel = 'Quickest' | 'Most filling' | 'Something new';
 

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
-import { generateIdeas, openIdea } from './ideas';
+import { advanceToLastStep, startCooking } from './cooking';
 import { createSamplePhoto, type PhotoSubject } from './samplePhotos';
 import { pressButton } from './test';
 
@@ -48,12 +48,8 @@ export async function pickPhoto(page: Page, jpeg: Buffer) {
 
 /** From the Kitchen, cooks the most filling of three new ideas. */
 export async function openDishCamera(page: Page) {
-  await generateIdeas(page);
-  await openIdea(page, 'Most filling');
-  await pressButton(page, 'Start cooking');
-  const nextButton = page.getByRole('button', { name: 'Next', exact: true });
-  await nextButton.waitFor();
-  while (await nextButton.isVisible()) await nextButton.click();
+  await startCooking(page);
+  await advanceToLastStep(page);
   await pressButton(page, 'I cooked this');
   await pressButton(page, 'Photograph your dish');
 }

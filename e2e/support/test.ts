@@ -1,8 +1,8 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { createTestEmail, requestCredentials, type TestLogin } from './testLogins';
 import type { Credentials } from '../../src/domain/types';
 import { CREDENTIALS_KEY } from '../../src/session/credentials';
-import { createTestEmail, requestCredentials, type TestLogin } from './testLogins';
 
 const NOTCHED_PHONE_MIN_HEIGHT = 800;
 

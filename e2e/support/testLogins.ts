@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import axios from 'axios';
 
-import type { Credentials } from '../../src/domain/types';
 import { API_URL } from './addresses';
+import type { Credentials } from '../../src/domain/types';
 
 /** See server/dev/README.md. */
 export type TestLogin =

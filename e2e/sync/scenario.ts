@@ -2,11 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { array, constantFrom, integer, nat, record, tuple, type Arbitrary } from 'fast-check';
 
+import { SimulatedPhone } from './simulatedPhone';
 import { addToPantry, deletePantryItems } from '../../src/store/pantry';
 import { updateProfile } from '../../src/store/profile';
 import { createProfile, createRecipe, createSkippedDish } from '../../test/factories';
 import { createTestEmail, requestCredentials } from '../support/testLogins';
-import { SimulatedPhone } from './simulatedPhone';
 
 const HOUR_MS = 3_600_000;
 // Few names, so that the two phones often write the same record or add duplicates.

@@ -9,7 +9,7 @@ import { FakeNetwork } from '../../test/fakes/network';
 import { FakeStorage } from '../../test/fakes/storage';
 import { API_URL } from '../support/addresses';
 
-export type Fault = 'none' | 'lostRequest' | 'lostResponse';
+type Fault = 'none' | 'lostRequest' | 'lostResponse';
 
 /** The app's real store and sync code, on a faulty network and a wrong clock. */
 export class SimulatedPhone {

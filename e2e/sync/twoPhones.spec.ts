@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { assert, asyncProperty } from 'fast-check';
 
-import { flattenRecordLists, getRecordId, indexRecordsById } from '../../src/store/records';
 import { ACTION_NAMES, generateScenarios, runScenario, startPhone } from './scenario';
 import type { SimulatedPhone } from './simulatedPhone';
+import { flattenRecordLists, getRecordId, indexRecordsById } from '../../src/store/records';
 
 const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 15);
 const RUN_OPTIONS = { seed: 20270109, numRuns: SEQUENCE_COUNT };
