@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
-import { createDeviceServices } from '../src/services/device/createDeviceServices';
-import type { Services } from '../src/services/services';
 import { adaptServicesToBrowser } from './browser/browserServices';
 import { enableTextAreaGrowth } from './browser/textAreaGrowth';
 import { fakeBilling } from './fakeStore/fakeBilling';
 import { FakeStoreDialog } from './fakeStore/FakeStoreDialog';
+import { createDeviceServices } from '../src/services/device/createDeviceServices';
+import type { Services } from '../src/services/services';
 
 const API_PORT = 8000;
 const isBrowser = Platform.OS === 'web';

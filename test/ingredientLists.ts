@@ -1,19 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { PantryItem, ShoppingItem } from '../src/domain/types';
 import { enterText, openTab, pressButton, renderSignedInApp, runAndSettle } from './renderApp';
 import type { AccountData } from './testServices';
+import type { PantryItem, ShoppingItem } from '../src/domain/types';
 
 export const KITCHEN_FIELD = 'Add ingredients';
 export const SHOPPING_FIELD = 'Add something to buy';
-
-/** Jest's React Native preset has a `fontScale` of 2. */
-export function setFontScale(fontScale: number) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
-}
 
 export function createNames(count: number) {
   return Array.from({ length: count }, (_, index) => `blend B${index + 1}`);

@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { App } from '../src/App';
-import { writeCredentials } from '../src/session/credentials';
 import { TEST_CREDENTIALS } from './factories';
 import { createTestServices, type AccountData, type TestServices } from './testServices';
+import { App } from '../src/App';
+import { writeCredentials } from '../src/session/credentials';
 
 /** Longer than a navigation transition under Jest, and shorter than any timer of the app. */
 const SETTLE_TIME_MS = 100;

@@ -1,5 +1,7 @@
 import { setUpTests } from 'react-native-reanimated';
 
+import { setWindow } from './window';
+
 setUpTests();
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -29,6 +31,7 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
 const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
 beforeEach(() => {
+  setWindow();
   jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
 });
 

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Entitlement, Generation, Recipe } from '../src/domain/types';
-import type { DeviceLocale, Services } from '../src/services/services';
-import type { RecordLists } from '../src/store/records';
 import { createProfile } from './factories';
 import { FakeBilling } from './fakes/billing';
 import { FakeLifecycle } from './fakes/lifecycle';
@@ -12,6 +9,9 @@ import { FakePhotos } from './fakes/photos';
 import { FakeServer } from './fakes/server';
 import { FakeSpeech } from './fakes/speech';
 import { FakeStorage } from './fakes/storage';
+import type { Entitlement, Generation, Recipe } from '../src/domain/types';
+import type { DeviceLocale, Services } from '../src/services/services';
+import type { RecordLists } from '../src/store/records';
 
 /** What the server holds at the start. By default: a completed Setup and three free generations. */
 export interface AccountData extends Partial<RecordLists> {

@@ -1,7 +1,7 @@
-import type { PantryItem } from '../src/domain/types';
-import { openUserSession, type UserSession } from '../src/sync/userSession';
 import { TEST_CREDENTIALS } from './factories';
 import { createTestServices, type AccountData, type TestServices } from './testServices';
+import type { PantryItem } from '../src/domain/types';
+import { openUserSession, type UserSession } from '../src/sync/userSession';
 
 export function openTestSession(services: TestServices, credentials = TEST_CREDENTIALS) {
   return openUserSession(services, credentials, () => {});

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Services } from '../../src/services/services';
 import { createBrowserPhotos } from './photos';
+import type { Services } from '../../src/services/services';
 
 /** Replaces the services that a browser lacks. */
 export function adaptServicesToBrowser(services: Services): Services {

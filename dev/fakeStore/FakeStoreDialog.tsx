@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 
+import { APPROVAL_DELAY_MS } from './fakeBilling';
+import { usePurchaseDialog } from './purchaseDialog';
 import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { Card } from '../../src/components/Card';
 import { spacing } from '../../src/theme/metrics';
 import { createThemedStyles } from '../../src/theme/useColors';
-import { APPROVAL_DELAY_MS } from './fakeBilling';
-import { usePurchaseDialog } from './purchaseDialog';
 
 /** Stands in for the store's payment sheet. It renders outside the app's providers. */
 export function FakeStoreDialog(): ReactElement | null {

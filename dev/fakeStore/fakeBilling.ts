@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { requestPurchaseChoice } from './purchaseDialog';
+import { PRICE_MODE_KEY, TRANSACTION_KEY } from './storageKeys';
 import { showToast } from '../../src/components/toast/toast';
 import type { PaidPlan } from '../../src/domain/plans';
 import {
@@ -10,8 +12,6 @@ import {
   type StoreTransaction,
 } from '../../src/services/billing';
 import { PRODUCT_IDS } from '../../src/services/device/stores/products';
-import { requestPurchaseChoice } from './purchaseDialog';
-import { PRICE_MODE_KEY, TRANSACTION_KEY } from './storageKeys';
 
 const PRICES: PlanPrices = { home: 'R59,99', pro: 'R149,99' };
 const SLOW_PRICE_DELAY_MS = 20_000;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type PurchaseChoice = 'success' | 'pending' | 'failure' | 'cancel';
+type PurchaseChoice = 'success' | 'pending' | 'failure' | 'cancel';
 
 interface PurchaseDialog {
   description: string;

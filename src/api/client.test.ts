@@ -1,9 +1,9 @@
 import { AxiosError, type AxiosResponse } from 'axios';
 import { number, object } from 'yup';
 
+import { createApiClient } from './client';
 import { createNetworkError, createResponseError } from '../../test/fakes/httpServer';
 import { createTestServices, type TestServices } from '../../test/testServices';
-import { createApiClient } from './client';
 
 const ROUTE = 'GET /count';
 const proxyResponse = { status: 502, data: '<h1>Bad Gateway</h1>' } as AxiosResponse;

@@ -1,8 +1,8 @@
 import { create, type AxiosRequestConfig, type CreateAxiosDefaults } from 'axios';
 import type { Schema } from 'yup';
 
-import type { Network } from '../services/network';
 import { ApiError, convertRequestError } from './apiError';
+import type { Network } from '../services/network';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 

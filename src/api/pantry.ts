@@ -1,6 +1,6 @@
-import type { UploadPart } from '../services/photos';
 import { LONG_TIMEOUT_MS, type ApiClient } from './client';
 import type { DetectedItem, Language } from './generated';
+import type { UploadPart } from '../services/photos';
 import { detectionResponseSchema } from './schemas/detection';
 
 export async function detectIngredients(

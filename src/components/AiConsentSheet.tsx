@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSession } from '../session/contexts';
-import { updateProfile } from '../store/profile';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
+import { useSession } from '../session/contexts';
+import { updateProfile } from '../store/profile';
 
 interface Props {
   onAgree?: () => void;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { AppText } from './AppText';
 import { radii, spacing } from '../theme/metrics';
 import { typography } from '../theme/typography';
 import { createThemedStyles } from '../theme/useColors';
-import { AppText } from './AppText';
 
 interface Props {
   label: string;

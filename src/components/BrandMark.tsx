@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
+import { useColors } from '../theme/useColors';
 
 const POT_PATH =
   'M3.5 15h25a1.5 1.5 0 0 1 0 3H27v4a7 7 0 0 1-7 7h-8a7 7 0 0 1-7-7v-4H3.5a1.5 1.5 0 0 1 0-3z';

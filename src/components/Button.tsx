@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { ColorName } from '../theme/colors';
-import { radii, shadows, sizes, spacing } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
 import { AppText } from './AppText';
 import { GradientView } from './GradientView';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/colors';
+import { radii, shadows, sizes, spacing } from '../theme/metrics';
+import { createThemedStyles } from '../theme/useColors';
 
 type Variant = 'primary' | 'secondary' | 'tinted' | 'destructive';
 

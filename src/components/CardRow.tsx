@@ -1,9 +1,9 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Card } from './Card';
 import { radii, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
-import { Card } from './Card';
 
 interface Props extends PropsWithChildren {
   isFirst: boolean;

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { AccessibilityProps } from 'react-native';
 
-import { sizes, spacing } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { sizes, spacing } from '../theme/metrics';
+import { createThemedStyles } from '../theme/useColors';
 
 interface Props extends Pick<AccessibilityProps, 'role' | 'aria-label'> {
   label: string;

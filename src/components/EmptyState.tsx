@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IllustrationScene, type SceneProps } from './IllustrationScene';
+import { spacing } from '../theme/metrics';
 
 interface Props extends SceneProps, PropsWithChildren {
   title: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 import type { ColorName } from '../theme/colors';
 import { radii, sizes } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 
 const VARIANTS = {
   card: { background: 'card', foreground: 'text' },

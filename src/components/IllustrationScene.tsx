@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Illustration } from './Illustration';
 import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import { radii } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
-import { Illustration } from './Illustration';
 
 export interface SceneProps {
   illustration: number;

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Illustration } from './Illustration';
 import { getIngredientIllustration } from '../domain/catalogue';
 import { capitalizeName } from '../domain/text';
 import type { Category } from '../domain/types';
@@ -8,8 +10,6 @@ import { useProfile } from '../session/useUserState';
 import { ingredientIllustrations } from '../theme/ingredientIllustrations';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
-import { AppText } from './AppText';
-import { Illustration } from './Illustration';
 
 interface Props {
   item: { name: string; englishName?: string | null; category?: Category; isLeftover?: boolean };

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../session/contexts';
-import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useServices } from '../session/contexts';
+import { spacing } from '../theme/metrics';
 
 /** Without a configured `url`, the link opens the app's own privacy screen. */
 function LegalLink({ label, url }: { label: string; url?: string }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import type { ColorName } from '../theme/colors';
 import { spacing } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 
 const TONES = {
   info: { background: 'brandTint', foreground: 'brandText' },

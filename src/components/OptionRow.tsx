@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { CheckMark } from './CheckMark';
 import { Touchable } from './Touchable';
+import { sizes, spacing } from '../theme/metrics';
 
 interface Props {
   role: 'checkbox' | 'radio';

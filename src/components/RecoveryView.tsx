@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { dishIllustrations, sceneIllustrations } from '../theme/illustrations';
-import { createThemedStyles } from '../theme/useColors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ScreenScrollView } from './ScreenScrollView';
+import { dishIllustrations, sceneIllustrations } from '../theme/illustrations';
+import { createThemedStyles } from '../theme/useColors';
 
 interface Props {
   title: string;

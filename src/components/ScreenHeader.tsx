@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Language } from '../domain/types';
-import { sizes, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import type { Language } from '../domain/types';
+import { sizes, spacing } from '../theme/metrics';
 
 interface Props {
   /** A pushed screen goes back; a modal one closes. */

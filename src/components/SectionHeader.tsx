@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { AppText } from './AppText';
 import { spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
-import { AppText } from './AppText';
 
 interface Props {
   title: string;

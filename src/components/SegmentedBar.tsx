@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ProgressBar, PROGRESS_BAR_HEIGHT } from './ProgressBar';
 import { radii, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
-import { ProgressBar, PROGRESS_BAR_HEIGHT } from './ProgressBar';
 
 const MAX_SEGMENT_COUNT = 12;
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { useSessionStatus, useUserState } from '../session/useUserState';
 import { countUnsyncedChanges } from '../store/userState';
 import { radii, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 
 const ICONS = {
   notSaved: 'warning-outline',

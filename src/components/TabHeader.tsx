@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SyncIndicator } from './SyncIndicator';
+import { spacing } from '../theme/metrics';
 
 interface Props {
   eyebrow: string;

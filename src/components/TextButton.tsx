@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ColorName } from '../theme/colors';
-import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import type { ColorName } from '../theme/colors';
+import { spacing } from '../theme/metrics';
 
 interface Props {
   label: string;

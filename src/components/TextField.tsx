@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { sizes, spacing } from '../theme/metrics';
-import { getMaxFontScale, typography } from '../theme/typography';
-import { createThemedStyles, useColors } from '../theme/useColors';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
+import { sizes, spacing } from '../theme/metrics';
+import { getMaxFontScale, typography } from '../theme/typography';
+import { createThemedStyles, useColors } from '../theme/useColors';
 
 interface Props extends TextInputProps {
   /** Always read by screen readers, and shown above the field with `isLabelVisible`. */

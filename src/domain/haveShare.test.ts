@@ -1,5 +1,5 @@
-import { createIngredient, createPantryItem, createRecipe } from '../../test/factories';
 import { calculateHaveShare, findSupplyingItem, hasIngredient } from './haveShare';
+import { createIngredient, createPantryItem, createRecipe } from '../../test/factories';
 
 describe('calculateHaveShare', () => {
   it('matches no part of a name', () => {

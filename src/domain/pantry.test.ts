@@ -1,6 +1,6 @@
-import { createPantryItem } from '../../test/factories';
 import { parseIngredientEntries } from './ingredientEntry';
 import { addPantryEntries, getStaleLeftovers, sortPantryItems } from './pantry';
+import { createPantryItem } from '../../test/factories';
 
 const NOW = '2026-03-10T12:00:00.000Z';
 

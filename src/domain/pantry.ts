@@ -5,12 +5,9 @@ export type { EntryRejection, PantryEditResult, PantryEntry } from './pantryEdit
 export {
   concatenateQuantities,
   MAX_ITEM_COUNT,
-  MAX_NAME_LENGTH,
-  MAX_QUANTITY_LENGTH,
   sanitizeEntry,
   validateEntry,
 } from './pantryLimits';
-export type { EntryError } from './pantryLimits';
 export { findPantryItem, isSameItem } from './pantryMatching';
 export { mergeDuplicatePantryItems } from './pantryMerge';
 

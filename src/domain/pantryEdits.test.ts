@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { createPantryItem } from '../../test/factories';
 import { parseIngredientEntries } from './ingredientEntry';
 import { addPantryEntries, updatePantryItem } from './pantryEdits';
 import { MAX_ITEM_COUNT, validateEntry } from './pantryLimits';
+import { createPantryItem } from '../../test/factories';
 
 const NOW = '2026-03-10T12:00:00.000Z';
 const context = { language: 'en', now: NOW, createId: () => 'new-id' };

@@ -3,9 +3,9 @@ import { countCodePoints, sanitizeText } from './text';
 
 export const MAX_ITEM_COUNT = 200;
 /** In code points, as the server counts. */
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 /** In code points, as the server counts. */
-export const MAX_QUANTITY_LENGTH = 120;
+const MAX_QUANTITY_LENGTH = 120;
 
 const QUANTITY_SEPARATOR = ' + ';
 

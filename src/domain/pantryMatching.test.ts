@@ -1,5 +1,5 @@
-import { createPantryItem } from '../../test/factories';
 import { createItemLookup, findPantryItem, isSameItem } from './pantryMatching';
+import { createPantryItem } from '../../test/factories';
 
 const ITEM_PAIRS = [
   ['en', { name: 'lemon' }, { name: 'Lemons' }, true],

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { createPantryItem } from '../../test/factories';
 import { mergeDuplicatePantryItems } from './pantryMerge';
+import { createPantryItem } from '../../test/factories';
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 300 };
 const EARLIER = '2026-03-01T00:00:00.000Z';

@@ -1,4 +1,3 @@
-import { createPantryItem } from '../../test/factories';
 import {
   addDetectedItems,
   createBlankReviewItem,
@@ -6,6 +5,7 @@ import {
   saveReviewItem,
   type ReviewItem,
 } from './photoReview';
+import { createPantryItem } from '../../test/factories';
 
 const context = { language: 'zu', createId: () => 'new-id' } as const;
 

@@ -1,6 +1,6 @@
+import { getPlanAction, getSuggestedPlan, PAID_PLANS } from './plans';
 import { createEntitlement } from '../../test/factories';
 import { createPaidEntitlement } from '../../test/fakes/purchaseVerifier';
-import { getPlanAction, getSuggestedPlan, PAID_PLANS } from './plans';
 
 const ENTITLEMENTS = {
   free: createEntitlement(),

@@ -1,6 +1,6 @@
+import { AISLE_ORDER, groupByAisle } from './shoppingAisles';
 import { createShoppingItem } from '../../test/factories';
 import { categoryValues } from '../api/generated';
-import { AISLE_ORDER, groupByAisle } from './shoppingAisles';
 
 describe('shopping aisles', () => {
   it('cover every category of the API', () => {

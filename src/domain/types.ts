@@ -18,7 +18,6 @@ export type {
   Profile,
   Recipe,
   RecipeIngredient,
-  RejectionReason,
   ReportReason,
   SavedRecipe,
   ShoppingItem,

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUtterance } from './useUtterance';
 import { showToast } from '../components/toast/toast';
 import { selectVoice } from '../domain/voices';
 import type { Utterance } from '../services/speech';
 import { useServices } from '../session/contexts';
 import { useProfile } from '../session/useUserState';
-import { useUtterance } from './useUtterance';
 
 /** Returns a function that speaks a sample sentence at `rate`. */
 export function useSpeechSample(): (rate: number) => void {

@@ -6,11 +6,11 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { SignedInNavigator, SignedOutNavigator } from './StackNavigators';
 import { RecoveryView } from '../components/RecoveryView';
 import { hideToast } from '../components/toast/toast';
 import { SessionContext, useAuth } from '../session/contexts';
 import { fontAssets } from '../theme/typography';
-import { SignedInNavigator, SignedOutNavigator } from './StackNavigators';
 
 function RenderErrorFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();

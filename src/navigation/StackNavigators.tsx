@@ -3,6 +3,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
 import { CodeScreen } from '../screens/Code/CodeScreen';
 import { CookingScreen } from '../screens/Cooking/CookingScreen';
 import { DishPhotoScreen } from '../screens/DishPhoto/DishPhotoScreen';
@@ -16,8 +18,6 @@ import { SetupScreen } from '../screens/Setup/SetupScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { useUserState } from '../session/useUserState';
 import { useColors, useScheme } from '../theme/useColors';
-import type { StackParamList } from './routes';
-import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<StackParamList>();
 

@@ -6,14 +6,14 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { TabParamList } from './routes';
+import { TabBarItem } from './TabBarItem';
 import { GradientView } from '../components/GradientView';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useUserState } from '../session/useUserState';
 import { shadows, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
-import type { TabParamList } from './routes';
-import { TabBarItem } from './TabBarItem';
 
 const CAMERA_BUTTON_SIZE = 52;
 

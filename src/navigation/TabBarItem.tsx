@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { TabParamList } from './routes';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { radii, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
-import type { TabParamList } from './routes';
 
 const ICONS = {
   Kitchen: 'basket',

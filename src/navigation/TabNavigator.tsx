@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
 import { useDataProblemToasts } from '../hooks/useDataProblemToasts';
 import { IdeasScreen } from '../screens/Ideas/IdeasScreen';
 import { KitchenScreen } from '../screens/Kitchen/KitchenScreen';
 import { useOpenPlansAtZero } from '../screens/Plans/useOpenPlansAtZero';
 import { SavedScreen } from '../screens/Saved/SavedScreen';
 import { ShoppingScreen } from '../screens/Shopping/ShoppingScreen';
-import type { TabParamList } from './routes';
-import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -1,10 +1,10 @@
+import { AuthController } from './authController';
 import { createGeneration, createPantryItem, TEST_CREDENTIALS } from '../../test/factories';
 import { createResponseError } from '../../test/fakes/httpServer';
 import { createTestServices, type TestServices } from '../../test/testServices';
 import { putPantryItem } from '../../test/testSession';
 import type { UnauthorizedCode } from '../api/client';
 import type { UserSession } from '../sync/userSession';
-import { AuthController } from './authController';
 
 async function signIn(auth: AuthController) {
   await auth.signIn(TEST_CREDENTIALS.email, '123456');

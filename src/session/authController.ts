@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { deleteCredentials, readCredentials, writeCredentials } from './credentials';
 import { deleteAccount } from '../api/account';
 import { getApiErrorCode } from '../api/apiError';
 import { requestCode, revokeSession, verifyCode } from '../api/auth';
@@ -10,11 +11,10 @@ import { UserStorage } from '../store/userStorage';
 import { startPurchaseRecovery } from '../sync/purchaseRecovery';
 import { startSyncScheduler } from '../sync/syncScheduler';
 import { openUserSession, type UserSession } from '../sync/userSession';
-import { deleteCredentials, readCredentials, writeCredentials } from './credentials';
 
 type SignOutReason = UnauthorizedCode | 'signed_out';
 
-export type AuthState =
+type AuthState =
   | { status: 'loading' }
   | { status: 'storageFailed' }
   | { status: 'signedOut'; reason?: SignOutReason }

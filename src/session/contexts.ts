@@ -1,8 +1,8 @@
 import { createContext, use, type Context } from 'react';
 
+import type { AuthController } from './authController';
 import type { Services } from '../services/services';
 import type { UserSession } from '../sync/userSession';
-import type { AuthController } from './authController';
 
 export const ServicesContext = createContext<Services | null>(null);
 export const AuthContext = createContext<AuthController | null>(null);

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
+import { useSession } from './contexts';
 import type { Entitlement, Profile, Recipe } from '../domain/types';
 import type { Collection, RecordLists } from '../store/records';
 import type { SessionStatus } from '../store/sessionStatus';
 import type { UserState } from '../store/userState';
-import { useSession } from './contexts';
 
 /** `selector` must return a primitive or an object from the state, never a new object. */
 export function useUserState<Value>(selector: (state: UserState) => Value): Value {

@@ -1,5 +1,5 @@
-import type { Recipe } from '../domain/types';
 import type { UserStore } from './userStore';
+import type { Recipe } from '../domain/types';
 
 /** Returns the id of the new cook event. */
 export function recordCookEvent(store: UserStore, recipe: Recipe): string {

@@ -1,4 +1,3 @@
-import type { CollectionEdit } from '../domain/types';
 import {
   applyChanges,
   createRecordLists,
@@ -10,6 +9,7 @@ import {
   type RecordTypes,
 } from './records';
 import type { UserState } from './userState';
+import type { CollectionEdit } from '../domain/types';
 
 export type RecordsEdit = { [C in Collection]?: CollectionEdit<RecordTypes[C]> };
 

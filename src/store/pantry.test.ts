@@ -1,9 +1,9 @@
+import { addToPantry, confirmLeftoversFresh, editPantryItem } from './pantry';
 import { createPantryItem } from '../../test/factories';
 import { createSyncedSession } from '../../test/testSession';
 import { parseIngredientEntries } from '../domain/ingredientEntry';
 import { getStaleLeftovers } from '../domain/pantry';
 import type { PantryItem } from '../domain/types';
-import { addToPantry, confirmLeftoversFresh, editPantryItem } from './pantry';
 
 async function createStore(pantryItems: PantryItem[], ingredientHistory: string[] = []) {
   const { store } = (await createSyncedSession({ pantryItems })).session;

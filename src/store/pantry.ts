@@ -1,3 +1,5 @@
+import { editWithHistory, renameInHistory } from './ingredientHistory';
+import type { Undo, UserStore } from './userStore';
 import type { IngredientEntry } from '../domain/ingredientEntry';
 import {
   addPantryEntries,
@@ -6,8 +8,6 @@ import {
   type PantryEntry,
 } from '../domain/pantry';
 import type { PantryItem, PantrySource } from '../domain/types';
-import { editWithHistory, renameInHistory } from './ingredientHistory';
-import type { Undo, UserStore } from './userStore';
 
 export function addToPantry(
   store: UserStore,

@@ -1,6 +1,6 @@
-import type { PurchaseRequest } from '../api/generated';
 import type { UserState } from './userState';
 import type { UserStore } from './userStore';
+import type { PurchaseRequest } from '../api/generated';
 
 function getOtherPurchases(store: UserStore, transactionId: string): PurchaseRequest[] {
   const { pendingPurchases } = store.getState();

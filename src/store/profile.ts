@@ -1,6 +1,6 @@
+import type { UserStore } from './userStore';
 import type { Preferences } from '../domain/preferences';
 import type { Draft, Profile } from '../domain/types';
-import type { UserStore } from './userStore';
 
 /** Creates the profile, with the AI consent that ends Setup. */
 export function completeSetup(store: UserStore, userId: string, preferences: Preferences): void {

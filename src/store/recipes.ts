@@ -1,5 +1,5 @@
-import type { Recipe } from '../domain/types';
 import type { Undo, UserStore } from './userStore';
+import type { Recipe } from '../domain/types';
 
 /** Omits a recipe that is not on the phone, which the next sync downloads. */
 export function findRecipes(recipesById: Record<string, Recipe>, recipeIds: string[]): Recipe[] {

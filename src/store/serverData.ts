@@ -1,7 +1,7 @@
 /** State updates for the data that only the server writes. */
-import type { Entitlement, Generation, Recipe } from '../domain/types';
 import { upsertRecords } from './records';
 import type { GenerationSummary, UserState } from './userState';
+import type { Entitlement, Generation, Recipe } from '../domain/types';
 
 const MAX_GENERATION_COUNT = 20;
 

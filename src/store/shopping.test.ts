@@ -1,4 +1,10 @@
 import {
+  addMissingIngredients,
+  addToShoppingList,
+  checkOffShoppingItem,
+  editShoppingItem,
+} from './shopping';
+import {
   createIngredient,
   createPantryItem,
   createRecipe,
@@ -7,12 +13,6 @@ import {
 import { createSyncedSession } from '../../test/testSession';
 import { parseIngredientEntries } from '../domain/ingredientEntry';
 import type { PantryItem, ShoppingItem } from '../domain/types';
-import {
-  addMissingIngredients,
-  addToShoppingList,
-  checkOffShoppingItem,
-  editShoppingItem,
-} from './shopping';
 
 const RECIPE_AMOUNT = { amount: '2 cloves', isRecipeAmount: true };
 const TYPED_AMOUNT = { amount: '1 bulb', isRecipeAmount: false };

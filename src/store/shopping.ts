@@ -1,3 +1,5 @@
+import { editWithHistory, renameInHistory } from './ingredientHistory';
+import type { Undo, UserStore } from './userStore';
 import { hasIngredient } from '../domain/haveShare';
 import type { IngredientEntry } from '../domain/ingredientEntry';
 import { addPantryEntries, type PantryEditResult } from '../domain/pantry';
@@ -10,8 +12,6 @@ import {
   type ShoppingEntry,
 } from '../domain/shoppingEdits';
 import type { Recipe, ShoppingItem } from '../domain/types';
-import { editWithHistory, renameInHistory } from './ingredientHistory';
-import type { Undo, UserStore } from './userStore';
 
 export interface MissingIngredientsResult {
   addedNames: string[];

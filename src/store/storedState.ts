@@ -1,12 +1,12 @@
 /** The format in which `UserState` is kept on the phone. A change needs a new version and a migration. */
 import { array, boolean, number, object, string, type ObjectSchema, type Schema } from 'yup';
 
+import type { UserState } from './userState';
 import { storeValues } from '../api/generated';
 import { entitlementSchema } from '../api/schemas/entitlement';
 import { generationSchema } from '../api/schemas/generation';
 import { recordListsSchema } from '../api/schemas/records';
 import { rejectionSchema } from '../api/schemas/sync';
-import type { UserState } from './userState';
 
 const STORAGE_VERSION = 1;
 

@@ -1,6 +1,6 @@
+import { EMPTY_RECORD_LISTS, flattenRecordLists, type RecordLists } from './records';
 import type { PurchaseRequest, Rejection } from '../api/generated';
 import type { Entitlement, Generation, Recipe } from '../domain/types';
-import { EMPTY_RECORD_LISTS, flattenRecordLists, type RecordLists } from './records';
 
 export interface GenerationSummary extends Omit<Generation, 'recipes'> {
   recipeIds: string[];

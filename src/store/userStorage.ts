@@ -1,6 +1,3 @@
-import { recipeSchema } from '../api/schemas/recipe';
-import type { Recipe } from '../domain/types';
-import type { KeyValueStorage } from '../services/storage';
 import {
   createStoredState,
   getRetainedRecipeIds,
@@ -8,6 +5,9 @@ import {
   storedStateSchema,
 } from './storedState';
 import { INITIAL_USER_STATE, type UserState } from './userState';
+import { recipeSchema } from '../api/schemas/recipe';
+import type { Recipe } from '../domain/types';
+import type { KeyValueStorage } from '../services/storage';
 
 /** Reads and writes one user's keys. */
 export class UserStorage {

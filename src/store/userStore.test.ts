@@ -1,7 +1,7 @@
-import { createPantryItem } from '../../test/factories';
 import { EMPTY_RECORD_LISTS } from './records';
 import { INITIAL_USER_STATE, type UserState } from './userState';
 import { createUserStore, type UserStore } from './userStore';
+import { createPantryItem } from '../../test/factories';
 
 const DEVICE_TIME_MS = 1_000_000;
 const rice = createPantryItem('rice', { quantityText: '1 kg' });

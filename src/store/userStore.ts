@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { EditContext } from '../domain/types';
-import type { DataServices } from '../services/services';
 import { createChanges, enqueueChanges, invertChanges, type RecordsEdit } from './edits';
 import type { RecordLists } from './records';
 import type { UserState } from './userState';
+import type { EditContext } from '../domain/types';
+import type { DataServices } from '../services/services';
 
 export type Undo = () => void;
 

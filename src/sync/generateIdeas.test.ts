@@ -1,3 +1,5 @@
+import { generateIdeas } from './generateIdeas';
+import type { UserSession } from './userSession';
 import { createGeneration, createPantryItem, createProfile } from '../../test/factories';
 import {
   createNetworkError,
@@ -7,8 +9,6 @@ import {
 import type { AccountData } from '../../test/testServices';
 import { createSyncedSession, openTestSession } from '../../test/testSession';
 import { getApiErrorCode } from '../api/apiError';
-import { generateIdeas } from './generateIdeas';
-import type { UserSession } from './userSession';
 
 const ROUTE = 'POST /generations';
 

@@ -1,11 +1,11 @@
+import { trySyncRecords } from './trySyncRecords';
+import type { UserSession } from './userSession';
 import { getApiErrorCode } from '../api/apiError';
 import type { GenerationRequest } from '../api/generated';
 import { requestGeneration } from '../api/generations';
 import { MAX_ITEM_COUNT, sortPantryItems } from '../domain/pantry';
 import { applyServerData } from '../store/serverData';
 import type { UserStore } from '../store/userStore';
-import { trySyncRecords } from './trySyncRecords';
-import type { UserSession } from './userSession';
 
 function buildRequest(store: UserStore): GenerationRequest {
   const { records, pendingGenerationId } = store.getState();

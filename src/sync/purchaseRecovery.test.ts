@@ -1,11 +1,11 @@
+import { RETRY_INTERVAL_MS, startPurchaseRecovery } from './purchaseRecovery';
+import type { UserSession } from './userSession';
 import { createNetworkError } from '../../test/fakes/httpServer';
 import { addPurchaseVerifier } from '../../test/fakes/purchaseVerifier';
 import type { TestServices } from '../../test/testServices';
 import { createSyncedSession } from '../../test/testSession';
 import { BillingError } from '../services/billing';
 import { addPendingPurchase } from '../store/pendingPurchases';
-import { RETRY_INTERVAL_MS, startPurchaseRecovery } from './purchaseRecovery';
-import type { UserSession } from './userSession';
 
 let services: TestServices;
 let session: UserSession;

@@ -1,11 +1,11 @@
+import { mergePendingTransactions, submitTransaction } from './transactions';
+import type { UserSession } from './userSession';
 import { getApiErrorCode } from '../api/apiError';
 import { assertBillingError, type Billing, type StoreTransaction } from '../services/billing';
 import type { Services } from '../services/services';
 import { hasPendingPurchases } from '../store/pendingPurchases';
 import { serializeCalls } from '../store/serializeCalls';
 import type { UserStore } from '../store/userStore';
-import { mergePendingTransactions, submitTransaction } from './transactions';
-import type { UserSession } from './userSession';
 
 export const RETRY_INTERVAL_MS = 30_000;
 

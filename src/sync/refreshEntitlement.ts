@@ -1,7 +1,7 @@
+import type { UserSession } from './userSession';
 import { fetchEntitlement } from '../api/entitlement';
 import type { Entitlement } from '../domain/types';
 import { applyServerData } from '../store/serverData';
-import type { UserSession } from './userSession';
 
 /** Unlike a sync, this makes the server ask the store. Rejects with an `ApiError`. */
 export async function refreshEntitlement({ client, store }: UserSession): Promise<Entitlement> {

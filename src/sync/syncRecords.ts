@@ -1,9 +1,9 @@
+import { applySyncResponse } from './applySyncResponse';
+import type { UserSession } from './userSession';
 import { getApiErrorCode } from '../api/apiError';
 import { exchangeChanges } from '../api/sync';
 import { mergeDuplicatePantryItems } from '../domain/pantry';
 import type { UserStore } from '../store/userStore';
-import { applySyncResponse } from './applySyncResponse';
-import type { UserSession } from './userSession';
 
 /** Returns whether the server has another page. */
 async function syncPage(

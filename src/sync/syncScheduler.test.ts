@@ -1,8 +1,8 @@
+import { startSyncScheduler } from './syncScheduler';
 import { createPantryItem } from '../../test/factories';
 import { createNetworkError } from '../../test/fakes/httpServer';
 import type { TestServices } from '../../test/testServices';
 import { createSyncedSession, getPantryNames, putPantryItem } from '../../test/testSession';
-import { startSyncScheduler } from './syncScheduler';
 
 const MINUTE_MS = 60_000;
 

@@ -1,8 +1,8 @@
+import { trySyncRecords } from './trySyncRecords';
+import type { UserSession } from './userSession';
 import type { Services } from '../services/services';
 import { flattenRecordLists } from '../store/records';
 import type { UserState } from '../store/userState';
-import { trySyncRecords } from './trySyncRecords';
-import type { UserSession } from './userSession';
 
 const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;

@@ -1,8 +1,8 @@
+import { submitTransaction } from './transactions';
 import { createNetworkError, createResponseError } from '../../test/fakes/httpServer';
 import { addPurchaseVerifier } from '../../test/fakes/purchaseVerifier';
 import { createSyncedSession, openTestSession } from '../../test/testSession';
 import { ApiError } from '../api/apiError';
-import { submitTransaction } from './transactions';
 
 const TRANSACTION = { id: 'home-transaction', isFinished: false };
 const PURCHASE = { store: 'app_store', transactionId: TRANSACTION.id };

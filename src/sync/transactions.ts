@@ -1,10 +1,10 @@
+import type { UserSession } from './userSession';
 import { getApiErrorCode } from '../api/apiError';
 import type { PurchaseRequest } from '../api/generated';
 import { verifyPurchase } from '../api/purchases';
 import type { Billing, StoreTransaction } from '../services/billing';
 import { addPendingPurchase, removePendingPurchase } from '../store/pendingPurchases';
 import { applyServerData } from '../store/serverData';
-import type { UserSession } from './userSession';
 
 /** The server's final answers. Resubmitting the transaction would not change them. */
 type VerificationResult = 'confirmed' | 'purchase_owned_by_other_account' | 'invalid_purchase';

@@ -1,5 +1,5 @@
-import { ApiError } from '../api/apiError';
 import type { UserSession } from './userSession';
+import { ApiError } from '../api/apiError';
 
 /** Returns whether the sync succeeded. The session's status holds the reason for a failure. */
 export async function trySyncRecords(session: UserSession): Promise<boolean> {

@@ -1,3 +1,4 @@
+import { syncRecords } from './syncRecords';
 import { createApiClient, type ApiClient, type UnauthorizedCode } from '../api/client';
 import type { Credentials } from '../domain/types';
 import type { DataServices } from '../services/services';
@@ -7,7 +8,6 @@ import { createSessionStatusStore, type SessionStatusStore } from '../store/sess
 import { INITIAL_USER_STATE } from '../store/userState';
 import { UserStorage } from '../store/userStorage';
 import { createUserStore, type UserStore } from '../store/userStore';
-import { syncRecords } from './syncRecords';
 
 /** One signed-in user's data and server connection. Nothing in it is shared with another user. */
 export interface UserSession {

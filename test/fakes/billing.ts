@@ -1,3 +1,4 @@
+import { Emitter } from './emitter';
 import type { PaidPlan } from '../../src/domain/plans';
 import type { Store } from '../../src/domain/types';
 import {
@@ -8,7 +9,6 @@ import {
   type RestoreResult,
   type StoreTransaction,
 } from '../../src/services/billing';
-import { Emitter } from './emitter';
 
 /** A store account. Like a real one, it keeps its transactions across app restarts. */
 export class FakeBilling extends Emitter<string> implements Billing {

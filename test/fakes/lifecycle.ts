@@ -1,5 +1,5 @@
-import type { Lifecycle } from '../../src/services/lifecycle';
 import { Emitter } from './emitter';
+import type { Lifecycle } from '../../src/services/lifecycle';
 
 export class FakeLifecycle extends Emitter<boolean> implements Lifecycle {
   setForeground(isForeground: boolean) {

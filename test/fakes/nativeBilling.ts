@@ -1,3 +1,4 @@
+import { Emitter } from './emitter';
 import type {
   PlayBillingFlowOptions,
   PlayBillingModule,
@@ -7,7 +8,6 @@ import type {
   StoreKitModule,
   StoreKitPurchaseResult,
 } from '../../modules/store-billing/types';
-import { Emitter } from './emitter';
 
 export const HOME_PRODUCT_ID = 'threepot.home.monthly';
 export const PRO_PRODUCT_ID = 'threepot.pro.monthly';

@@ -1,5 +1,5 @@
-import type { Network } from '../../src/services/network';
 import { Emitter } from './emitter';
+import type { Network } from '../../src/services/network';
 
 export class FakeNetwork extends Emitter<boolean> implements Network {
   private hasConnection = true;

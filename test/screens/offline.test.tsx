@@ -7,10 +7,10 @@ import {
   createShoppingItem,
 } from '../factories';
 import { createNetworkError, waitForTimeout } from '../fakes/httpServer';
+import { addIngredients } from '../ingredientLists';
 import {
   advanceTime,
   createSignedInServices,
-  enterText,
   openTab,
   pressButton,
   renderApp,
@@ -20,11 +20,6 @@ import {
 } from '../renderApp';
 
 const MINUTE_MS = 60_000;
-
-async function addIngredient(name: string) {
-  await enterText('Add ingredients', name);
-  await pressButton('Add');
-}
 
 describe('a cold start without a network', () => {
   it.each([
@@ -55,7 +50,7 @@ describe('when every request times out', () => {
     await restartApp(services);
     await advanceTime(MINUTE_MS);
 
-    await addIngredient('pears');
+    await addIngredients('pears');
 
     expect(screen.getAllByText(/^(Mangoes|Pears)$/)).toHaveLength(2);
   });
@@ -74,7 +69,7 @@ describe('the sync indicator', () => {
     const { server } = await renderSignedInApp();
     server.failRequests('PUT /sync', createNetworkError());
 
-    await addIngredient('pears');
+    await addIngredients('pears');
 
     expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
   });
@@ -82,7 +77,7 @@ describe('the sync indicator', () => {
   it('disappears when a retry succeeds', async () => {
     const { server } = await renderSignedInApp();
     const restoreHandler = server.failRequests('PUT /sync', createNetworkError());
-    await addIngredient('pears');
+    await addIngredients('pears');
 
     restoreHandler();
     await advanceTime(MINUTE_MS);
@@ -96,7 +91,7 @@ describe('data problems', () => {
     const { storage } = await renderSignedInApp();
     jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
 
-    await addIngredient('pears');
+    await addIngredients('pears');
 
     expect(screen.getByText(/couldn’t save your changes/)).toBeOnTheScreen();
   });
@@ -105,7 +100,7 @@ describe('data problems', () => {
     const { server } = await renderSignedInApp();
     server.rejectPantryChanges();
 
-    await addIngredient('pears');
+    await addIngredients('pears');
 
     expect(screen.getByText(/over its 200 items/)).toBeOnTheScreen();
   });

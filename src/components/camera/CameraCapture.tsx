@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoFormat } from '../../domain/photoSizing';
 import { CameraProblemView, type CameraProblemProps } from './CameraProblemView';
 import { useCameraAccess } from './useCameraAccess';
 import { usePhotoSource } from './usePhotoSource';
 import { Viewfinder } from './Viewfinder';
+import type { PhotoFormat } from '../../domain/photoSizing';
 
 interface Props extends Pick<CameraProblemProps, 'textSection' | 'alternative'> {
   format: PhotoFormat;

@@ -1,15 +1,14 @@
 import type { ReactElement, RefObject } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
+import { durationsMs, spacing } from '../../theme/metrics';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 import { EntryHints } from './EntryHints';
 import type { EntryPreviewProps } from './EntryPreview';
-import { useDebouncedValue } from './useDebouncedValue';
 import type { EntryDraft } from './useEntryDraft';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
 /** Three lines. Longer text scrolls, so the screen's footer stays visible. */
 const MAX_INPUT_HEIGHT = 84;
 
@@ -35,7 +34,7 @@ export function EntryField({
 }: Props): ReactElement {
   const hasText = text.trim() !== '';
   // The second tap of a double tap on the add button must not reach `emptyButton`.
-  const hadText = useDebouncedValue(hasText, DOUBLE_TAP_INTERVAL_MS);
+  const hadText = useDebouncedValue(hasText, durationsMs.doubleTap);
 
   function handleReturn(): void {
     if (hasText) submitText();

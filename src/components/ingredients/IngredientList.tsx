@@ -14,8 +14,8 @@ import {
   type ListSection,
 } from './listRows';
 import { RemovableRow, ROW_EXIT_DURATION_MS } from './RemovableRow';
-import { useDebouncedValue } from './useDebouncedValue';
 import { useScrollToChangedRow } from './useScrollToChangedRow';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 interface Props<Item> {
   items: Item[];

@@ -1,7 +1,7 @@
-import type { EntryRejection } from '../../domain/pantry';
-import { useToastStore } from '../toast/toast';
 import type { EditSummary } from './editMessages';
 import { showPantryEditToast } from './showPantryEditToast';
+import type { EntryRejection } from '../../domain/pantry';
+import { useToastStore } from '../toast/toast';
 
 const EMPTY_SUMMARY = { addedNames: [], mergedNames: [], truncatedNames: [], rejections: [] };
 

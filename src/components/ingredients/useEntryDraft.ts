@@ -7,8 +7,8 @@ import {
   type IngredientEntry,
 } from '../../domain/ingredientEntry';
 import { playHaptic } from '../playHaptic';
-import { hideToast } from '../toast/toast';
 import { describeRejections, showEditToast, type EditSummary, type ListName } from './editMessages';
+import { hideToast } from '../toast/toast';
 
 export interface EntryDraft {
   text: string;

@@ -2,12 +2,12 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { showEditToast, type EditSummary, type ListName } from './editMessages';
+import type { ListItem } from './listRows';
 import { capitalizeName } from '../../domain/text';
 import { useSession } from '../../session/contexts';
 import type { Undo, UserStore } from '../../store/userStore';
 import { showToast } from '../toast/toast';
-import { showEditToast, type EditSummary, type ListName } from './editMessages';
-import type { ListItem } from './listRows';
 
 interface StoreActions<Item, Entry> {
   editItem: (store: UserStore, item: Item, entry: Entry) => EditSummary;

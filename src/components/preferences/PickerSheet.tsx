@@ -6,10 +6,10 @@ import { searchOptions, type SearchOption } from '../../domain/optionSearch';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { NoMatchCard } from '../NoMatchCard';
 import { playHaptic } from '../playHaptic';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
-import { NoMatchCard } from './NoMatchCard';
 import { OptionPicker } from './OptionPicker';
 
 interface Props<Value> {

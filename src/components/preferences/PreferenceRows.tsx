@@ -6,8 +6,8 @@ import { createLanguageOptions, LANGUAGES } from '../../domain/languages';
 import { SERVING_COUNT_RANGE, type Preferences } from '../../domain/preferences';
 import { CardRowGroup } from '../CardRow';
 import { DietSheet } from './DietSheet';
-import { formatCurrencyNote, formatDietSummary, formatLanguageNote } from './preferenceText';
 import { PickerSheet } from './PickerSheet';
+import { formatCurrencyNote, formatDietSummary, formatLanguageNote } from './preferenceText';
 import { SheetRow } from './SheetRow';
 import { StepperSheet } from './StepperSheet';
 

@@ -6,7 +6,7 @@ import { type Token, tokenizeText } from './tokens';
  * Returns the index after a match that starts at `index`, or null. Matchers never backtrack and
  * every repetition is bounded, so parsing takes linear time.
  */
-export type Matcher = (tokens: Token[], index: number) => number | null;
+type Matcher = (tokens: Token[], index: number) => number | null;
 
 /** Comma-separated terms by language. All languages apply at once, since people mix them. */
 export type Vocabulary = Partial<Record<Language | 'symbols', string>>;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { CodeEntry } from './useCodeEntry';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { CODE_LENGTH } from '../../domain/signInCode';
 import { spacing } from '../../theme/metrics';
-import type { CodeEntry } from './useCodeEntry';
 
 export function CodeActions({ entry }: { entry: CodeEntry }): ReactElement {
   const { t } = useTranslation();

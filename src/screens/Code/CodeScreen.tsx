@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 
+import { CodeActions } from './CodeActions';
+import { CodeField } from './CodeField';
+import { useCodeEntry } from './useCodeEntry';
 import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import { Screen } from '../../components/Screen';
@@ -8,9 +11,6 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../navigation/routes';
-import { CodeActions } from './CodeActions';
-import { CodeField } from './CodeField';
-import { useCodeEntry } from './useCodeEntry';
 
 export function CodeScreen({ route }: ScreenProps<'Code'>): ReactElement {
   const { t } = useTranslation();

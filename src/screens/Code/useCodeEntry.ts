@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCountdown } from './useCountdown';
 import type { ApiErrorCode } from '../../api/apiError';
 import { showToast } from '../../components/toast/toast';
 import { applyCodeInput, CODE_LENGTH } from '../../domain/signInCode';
 import { useRequest } from '../../hooks/useRequest';
 import { useAuth } from '../../session/contexts';
-import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
 

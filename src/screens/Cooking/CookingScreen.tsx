@@ -1,5 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
 
+import { FinishedControls } from './FinishedControls';
+import { FinishedPage } from './FinishedPage';
+import { StepControls } from './StepControls';
+import { StepPage } from './StepPage';
+import { useKeepAwake } from './useKeepAwake';
+import { useStepReader } from './useStepReader';
 import { playHaptic } from '../../components/playHaptic';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -7,12 +13,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useSession } from '../../session/contexts';
 import { useRecipe } from '../../session/useUserState';
 import { recordCookEvent } from '../../store/cookEvents';
-import { FinishedControls } from './FinishedControls';
-import { FinishedPage } from './FinishedPage';
-import { StepControls } from './StepControls';
-import { StepPage } from './StepPage';
-import { useKeepAwake } from './useKeepAwake';
-import { useStepReader } from './useStepReader';
 
 export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>): ReactElement {
   const { store } = useSession();

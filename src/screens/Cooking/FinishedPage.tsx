@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UsedItemsChecklist } from './UsedItemsChecklist';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { Recipe } from '../../domain/types';
 import { dishIllustrations, sceneIllustrations } from '../../theme/illustrations';
-import { UsedItemsChecklist } from './UsedItemsChecklist';
 
 export function FinishedPage({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation();

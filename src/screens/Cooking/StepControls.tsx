@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { StepReader } from './useStepReader';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { sizes, spacing } from '../../theme/metrics';
-import type { StepReader } from './useStepReader';
 
 // Larger than other buttons, for wet hands.
 const PAGE_BUTTON_HEIGHT = 68;

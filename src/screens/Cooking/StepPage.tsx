@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { IngredientsButton } from './IngredientsButton';
+import type { StepReader } from './useStepReader';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Notice } from '../../components/Notice';
@@ -12,8 +14,6 @@ import { SegmentedBar } from '../../components/SegmentedBar';
 import { LANGUAGES } from '../../domain/languages';
 import type { Recipe } from '../../domain/types';
 import { durationsMs, spacing } from '../../theme/metrics';
-import { IngredientsButton } from './IngredientsButton';
-import type { StepReader } from './useStepReader';
 
 const SWIPE_ACTIVATION_DISTANCE = 20;
 const MIN_SWIPE_DISTANCE = 60;
@@ -67,7 +67,9 @@ export function StepPage({
               <Notice
                 tone="warning"
                 icon="volume-mute-outline"
-                message={t(`cooking.${voiceProblem}`, { language: LANGUAGES[language].englishName })}
+                message={t(`cooking.${voiceProblem}`, {
+                  language: LANGUAGES[language].englishName,
+                })}
               />
             )}
             <Animated.View entering={FadeIn.duration(durationsMs.short)}>

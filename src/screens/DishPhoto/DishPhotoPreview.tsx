@@ -3,6 +3,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ShareButton } from './ShareButton';
+import type { PreviewState } from './useDishPhoto';
 import { Button } from '../../components/Button';
 import { PhotoFrame } from '../../components/camera/PhotoFrame';
 import { Notice } from '../../components/Notice';
@@ -10,8 +12,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { DISH_PHOTO_FORMAT } from '../../domain/photoSizing';
 import { durationsMs } from '../../theme/metrics';
-import { ShareButton } from './ShareButton';
-import type { PreviewState } from './useDishPhoto';
 
 interface Props extends PreviewState, PropsWithChildren {
   /** Read by screen readers. */

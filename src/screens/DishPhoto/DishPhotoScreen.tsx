@@ -2,6 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DishPhotoPreview } from './DishPhotoPreview';
+import { StampCanvas } from './StampCanvas';
+import { useDeferredRemoval } from './useDeferredRemoval';
+import { useDishPhoto } from './useDishPhoto';
 import { CameraCapture } from '../../components/camera/CameraCapture';
 import { useTemporaryPhotoCleanup } from '../../components/camera/useTemporaryPhotoCleanup';
 import { DISH_PHOTO_FORMAT } from '../../domain/photoSizing';
@@ -9,10 +13,6 @@ import type { CookEvent } from '../../domain/types';
 import { formatFullDate } from '../../i18n/formatDate';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecipe, useRecords } from '../../session/useUserState';
-import { DishPhotoPreview } from './DishPhotoPreview';
-import { StampCanvas } from './StampCanvas';
-import { useDeferredRemoval } from './useDeferredRemoval';
-import { useDishPhoto } from './useDishPhoto';
 
 function useCookEvent(cookEventId: string): CookEvent {
   const cookEvent = useRecords('cookEvents').find(({ id }) => id === cookEventId);

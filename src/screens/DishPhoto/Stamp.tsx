@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StampScrim } from './StampScrim';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { BrandMark } from '../../components/BrandMark';
@@ -9,7 +10,6 @@ import type { Recipe } from '../../domain/types';
 import { formatFullDate } from '../../i18n/formatDate';
 import { spacing } from '../../theme/metrics';
 import { getTextDirection, getTextStyle } from '../../theme/typography';
-import { StampScrim } from './StampScrim';
 
 /** The photo width at which the stamp has the theme's own sizes. */
 const REFERENCE_WIDTH = 350;

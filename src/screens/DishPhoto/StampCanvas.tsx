@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { useRef, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { calculateStampSize } from '../../domain/photoSizing';
 import { Stamp, type StampContent } from './Stamp';
+import { calculateStampSize } from '../../domain/photoSizing';
 
 interface Props extends StampContent {
   photoUri: string;

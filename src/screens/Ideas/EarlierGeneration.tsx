@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import type { GenerationSummary } from '../../store/userState';
-import { spacing } from '../../theme/metrics';
 import { EarlierGenerationRow } from './EarlierGenerationRow';
 import { IdeaCardList } from './IdeaCardList';
 import { useIdeas } from './useIdeas';
+import type { GenerationSummary } from '../../store/userState';
+import { spacing } from '../../theme/metrics';
 
 interface Props {
   generation: GenerationSummary;

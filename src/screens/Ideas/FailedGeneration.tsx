@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GenerationControls } from './GenerationControls';
+import { StatusCard } from './StatusCard';
 import type { ApiErrorCode } from '../../api/apiError';
 import { EmptyState } from '../../components/EmptyState';
 import { dishIllustrations, sceneIllustrations } from '../../theme/illustrations';
-import { GenerationControls } from './GenerationControls';
-import { StatusCard } from './StatusCard';
 
 interface Props {
   errorCode: ApiErrorCode;

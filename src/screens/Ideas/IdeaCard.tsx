@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { HaveShareBar } from './HaveShareBar';
+import { IdeaActionButton } from './IdeaActionButton';
+import { IdeaSummary } from './IdeaSummary';
 import { Card } from '../../components/Card';
 import { useSaveButtonProps } from '../../components/recipes/useSaveButtonProps';
 import { showToast } from '../../components/toast/toast';
@@ -11,9 +14,6 @@ import type { Recipe } from '../../domain/types';
 import { useSession } from '../../session/contexts';
 import { skipDish } from '../../store/recipes';
 import { spacing } from '../../theme/metrics';
-import { HaveShareBar } from './HaveShareBar';
-import { IdeaActionButton } from './IdeaActionButton';
-import { IdeaSummary } from './IdeaSummary';
 
 /** With less room than this at 100% text, the actions wrap to a row of their own. */
 const MIN_HAVE_SHARE_WIDTH = 140;

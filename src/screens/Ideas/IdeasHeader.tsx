@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIdeas } from './useIdeas';
 import { TabHeader } from '../../components/TabHeader';
 import { useRecords } from '../../session/useUserState';
 import type { GenerationSummary } from '../../store/userState';
-import { useIdeas } from './useIdeas';
 
 interface Props {
   generation: GenerationSummary | undefined;

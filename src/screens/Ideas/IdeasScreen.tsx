@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { SectionHeader } from '../../components/SectionHeader';
-import { useUserState } from '../../session/useUserState';
 import { EarlierGeneration } from './EarlierGeneration';
 import { IdeasHeader } from './IdeasHeader';
 import { LatestIdeas } from './LatestIdeas';
 import { PendingGeneration } from './PendingGeneration';
 import { useGenerationStatus } from './useGenerationStatus';
 import { useIdeasReadyNotice } from './useIdeasReadyNotice';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useUserState } from '../../session/useUserState';
 
 export function IdeasScreen(): ReactElement {
   const { t } = useTranslation();

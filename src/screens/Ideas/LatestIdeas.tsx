@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApiErrorCode } from '../../api/apiError';
-import { EmptyState } from '../../components/EmptyState';
-import type { GenerationSummary } from '../../store/userState';
-import { dishIllustrations, sceneIllustrations } from '../../theme/illustrations';
 import { FailedGeneration } from './FailedGeneration';
 import { GenerationControls } from './GenerationControls';
 import { IdeaCardList } from './IdeaCardList';
 import { useIdeas } from './useIdeas';
+import type { ApiErrorCode } from '../../api/apiError';
+import { EmptyState } from '../../components/EmptyState';
+import type { GenerationSummary } from '../../store/userState';
+import { dishIllustrations, sceneIllustrations } from '../../theme/illustrations';
 
 interface Props {
   generation: GenerationSummary | undefined;

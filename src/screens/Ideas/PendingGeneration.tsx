@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IdeaCardSkeleton } from './IdeaCardSkeleton';
+import { StatusCard } from './StatusCard';
 import { slotValues } from '../../api/generated';
 import { Spinner } from '../../components/Spinner';
 import { dishIllustrations } from '../../theme/illustrations';
-import { IdeaCardSkeleton } from './IdeaCardSkeleton';
-import { StatusCard } from './StatusCard';
 
 export function PendingGeneration(): ReactElement {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { StarterChips } from './StarterChips';
 import { AppText } from '../../components/AppText';
 import { IllustrationScene } from '../../components/IllustrationScene';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { sceneIllustrations } from '../../theme/illustrations';
 import { spacing } from '../../theme/metrics';
-import { StarterChips } from './StarterChips';
 
 /** Two rows of chips. */
 const COMPACT_STARTER_COUNT = 4;

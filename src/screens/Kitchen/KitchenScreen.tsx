@@ -1,6 +1,12 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { KitchenField } from './KitchenField';
+import { KitchenSearchBar } from './KitchenSearchBar';
+import { PantryList } from './PantryList';
+import { QuotaBanner } from './QuotaBanner';
+import { StarterChips } from './StarterChips';
+import { useFieldFocusRequest, type KitchenScreenProps } from './useFieldFocusRequest';
 import { GetIdeasButton } from '../../components/ideas/GetIdeasButton';
 import { ChipRow } from '../../components/ingredients/ChipRow';
 import { CollapsingHeader } from '../../components/ingredients/CollapsingHeader';
@@ -10,12 +16,6 @@ import { TabHeader } from '../../components/TabHeader';
 import { useSession } from '../../session/contexts';
 import { useUserState } from '../../session/useUserState';
 import { addToPantry } from '../../store/pantry';
-import { KitchenField } from './KitchenField';
-import { KitchenSearchBar } from './KitchenSearchBar';
-import { PantryList } from './PantryList';
-import { QuotaBanner } from './QuotaBanner';
-import { StarterChips } from './StarterChips';
-import { useFieldFocusRequest, type KitchenScreenProps } from './useFieldFocusRequest';
 
 export function KitchenScreen({ navigation, route }: KitchenScreenProps): ReactElement {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { addEntriesWithFeedback } from './addEntriesWithFeedback';
 import { Button } from '../../components/Button';
-import { NoMatchCard } from '../../components/preferences/NoMatchCard';
+import { NoMatchCard } from '../../components/NoMatchCard';
 import { parseIngredientEntries } from '../../domain/ingredientEntry';
 import { useSession } from '../../session/contexts';
 import { spacing } from '../../theme/metrics';
-import { addEntriesWithFeedback } from './addEntriesWithFeedback';
 
 interface Props {
   query: string;

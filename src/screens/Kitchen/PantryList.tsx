@@ -2,6 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { EmptyKitchen } from './EmptyKitchen';
+import { NoSearchResults } from './NoSearchResults';
+import { PantryRow } from './PantryRow';
 import { Icon } from '../../components/Icon';
 import { EntrySheet } from '../../components/ingredients/EntrySheet';
 import { IngredientList } from '../../components/ingredients/IngredientList';
@@ -13,9 +16,6 @@ import { matchesSearchQuery } from '../../domain/text';
 import type { PantryItem } from '../../domain/types';
 import { useRecords } from '../../session/useUserState';
 import { deletePantryItems, editPantryItem } from '../../store/pantry';
-import { EmptyKitchen } from './EmptyKitchen';
-import { NoSearchResults } from './NoSearchResults';
-import { PantryRow } from './PantryRow';
 
 const MIN_SEARCHABLE_ITEM_COUNT = 10;
 

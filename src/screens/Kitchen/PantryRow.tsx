@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useAgeInDays } from './useAgeInDays';
 import { Badge } from '../../components/Badge';
-import { IngredientSummary } from '../../components/IngredientSummary';
 import { UnsyncedMark } from '../../components/ingredients/UnsyncedMark';
+import { IngredientSummary } from '../../components/IngredientSummary';
 import { Touchable } from '../../components/Touchable';
 import type { PantryItem } from '../../domain/types';
 import { spacing } from '../../theme/metrics';
-import { useAgeInDays } from './useAgeInDays';
 
 const MAX_BADGE_FONT_SCALE = 1.3;
 const NARROW_SCREEN_WIDTH = 360;

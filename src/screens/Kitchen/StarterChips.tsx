@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addEntriesWithFeedback } from './addEntriesWithFeedback';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { IngredientPicture } from '../../components/ingredients/IngredientPicture';
@@ -10,7 +11,6 @@ import { findPantryItem } from '../../domain/pantry';
 import { capitalizeName } from '../../domain/text';
 import { useSession } from '../../session/contexts';
 import { useProfile, useRecords } from '../../session/useUserState';
-import { addEntriesWithFeedback } from './addEntriesWithFeedback';
 
 interface Props {
   maxCount?: number;

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScanLine } from './ScanLine';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PhotoFrame } from '../../components/camera/PhotoFrame';
@@ -12,7 +13,6 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Spinner } from '../../components/Spinner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/metrics';
-import { ScanLine } from './ScanLine';
 
 const PLACEHOLDER_ASPECT_RATIO = 3 / 4;
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describeFailure, type DetectionFailure } from './detectionFailure';
 import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { describeFailure, type DetectionFailure } from './detectionFailure';
 
 interface Props {
   failure: DetectionFailure;

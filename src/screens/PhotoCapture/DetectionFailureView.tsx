@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeFailure, type DetectionFailure } from './detectionFailure';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -9,7 +10,6 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { sceneIllustrations } from '../../theme/illustrations';
-import { describeFailure, type DetectionFailure } from './detectionFailure';
 
 interface Props {
   failure: DetectionFailure;

@@ -2,11 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CameraCapture } from '../../components/camera/CameraCapture';
-import { useTemporaryPhotoCleanup } from '../../components/camera/useTemporaryPhotoCleanup';
-import { INGREDIENT_PHOTO_FORMAT } from '../../domain/photoSizing';
-import type { ScreenProps } from '../../navigation/routes';
-import { useProfile } from '../../session/useUserState';
 import { ConsentView } from './ConsentView';
 import { DetectingView } from './DetectingView';
 import { DetectionFailureNotice } from './DetectionFailureNotice';
@@ -14,6 +9,11 @@ import { DetectionFailureView } from './DetectionFailureView';
 import { ReviewView } from './ReviewView';
 import { useDetection } from './useDetection';
 import { useReview } from './useReview';
+import { CameraCapture } from '../../components/camera/CameraCapture';
+import { useTemporaryPhotoCleanup } from '../../components/camera/useTemporaryPhotoCleanup';
+import { INGREDIENT_PHOTO_FORMAT } from '../../domain/photoSizing';
+import type { ScreenProps } from '../../navigation/routes';
+import { useProfile } from '../../session/useUserState';
 
 export function PhotoCaptureScreen({ navigation }: ScreenProps<'PhotoCapture'>): ReactElement {
   const { t } = useTranslation();

@@ -3,6 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReviewRow } from './ReviewRow';
+import { ReviewSummary } from './ReviewSummary';
+import type { Review } from './useReview';
 import { AppText } from '../../components/AppText';
 import { CardRow } from '../../components/CardRow';
 import { Icon } from '../../components/Icon';
@@ -10,9 +13,6 @@ import { Touchable } from '../../components/Touchable';
 import { createBlankReviewItem, type ReviewItem } from '../../domain/photoReview';
 import { useServices } from '../../session/contexts';
 import { spacing } from '../../theme/metrics';
-import { ReviewRow } from './ReviewRow';
-import { ReviewSummary } from './ReviewSummary';
-import type { Review } from './useReview';
 
 interface Props {
   review: Review;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Review } from './useReview';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { MAX_ITEM_COUNT } from '../../domain/pantry';
@@ -10,7 +11,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
-import type { Review } from './useReview';
 
 const MAX_THUMBNAIL_COUNT = 3;
 

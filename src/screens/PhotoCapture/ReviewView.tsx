@@ -2,14 +2,14 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewList } from './ReviewList';
+import type { Review } from './useReview';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EntrySheet } from '../../components/ingredients/EntrySheet';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ReviewItem } from '../../domain/photoReview';
-import { ReviewList } from './ReviewList';
-import type { Review } from './useReview';
 
 interface Props {
   review: Review;

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
+import type { DetectionFailure } from './detectionFailure';
 import { getApiErrorCode } from '../../api/apiError';
 import { detectIngredients } from '../../api/pantry';
 import type { DetectedItem } from '../../domain/types';
 import { useServices, useSession } from '../../session/contexts';
 import { useProfile } from '../../session/useUserState';
-import type { DetectionFailure } from './detectionFailure';
 
 interface DetectionAttempt {
   photoUri: string;

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PlanPrice } from './PlanPrice';
+import type { PriceState } from './usePlansData';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { CheckMark } from '../../components/CheckMark';
@@ -11,8 +13,6 @@ import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useEntitlement } from '../../session/useUserState';
 import { radii, shadows, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
-import { PlanPrice } from './PlanPrice';
-import type { PriceState } from './usePlansData';
 
 interface Props {
   plan: PaidPlan;

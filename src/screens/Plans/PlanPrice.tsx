@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { PriceState } from './usePlansData';
 import { AppText } from '../../components/AppText';
 import { Spinner } from '../../components/Spinner';
 import type { PaidPlan } from '../../domain/plans';
-import type { PriceState } from './usePlansData';
 
 interface Props {
   plan: PaidPlan;

@@ -2,13 +2,6 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { getSuggestedPlan, PAID_PLANS, type PaidPlan } from '../../domain/plans';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
-import { useEntitlement } from '../../session/useUserState';
-import { spacing } from '../../theme/metrics';
 import { AnnouncedNotice } from './AnnouncedNotice';
 import { PlanCard } from './PlanCard';
 import { PlanSummary } from './PlanSummary';
@@ -17,6 +10,13 @@ import { SecondaryActions } from './SecondaryActions';
 import { usePlansData } from './usePlansData';
 import { usePlansNotice } from './usePlansNotice';
 import type { PurchaseFlow } from './usePurchaseFlow';
+import { AppText } from '../../components/AppText';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { getSuggestedPlan, PAID_PLANS, type PaidPlan } from '../../domain/plans';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useEntitlement } from '../../session/useUserState';
+import { spacing } from '../../theme/metrics';
 
 interface Props {
   header: ReactNode;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../components/ScreenHeader';
-import type { ScreenProps } from '../../navigation/routes';
 import { NewIdeasHeader } from './NewIdeasHeader';
 import { PlanSelectionView } from './PlanSelectionView';
 import { PurchaseSuccessView } from './PurchaseSuccessView';
 import { usePurchaseFlow } from './usePurchaseFlow';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ScreenProps } from '../../navigation/routes';
 
 export function PlansScreen({ navigation, route }: ScreenProps<'Plans'>): ReactElement {
   const { t } = useTranslation();

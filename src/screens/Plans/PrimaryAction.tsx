@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PurchaseButton } from './PurchaseButton';
+import type { PlansData } from './usePlansData';
+import type { PurchaseFlow } from './usePurchaseFlow';
 import { Button } from '../../components/Button';
 import { formatPeriodEnd } from '../../components/plans/formatSubscriptionStatus';
 import { useManagePlan } from '../../components/plans/useManagePlan';
 import { getPlanAction, isPurchaseAction, type PaidPlan } from '../../domain/plans';
 import { useServices } from '../../session/contexts';
 import { useEntitlement } from '../../session/useUserState';
-import { PurchaseButton } from './PurchaseButton';
-import type { PlansData } from './usePlansData';
-import type { PurchaseFlow } from './usePurchaseFlow';
 
 interface Props {
   plan: PaidPlan;

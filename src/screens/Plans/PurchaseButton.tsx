@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PlansData } from './usePlansData';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { formatPeriodEnd } from '../../components/plans/formatSubscriptionStatus';
 import type { PaidPlan, PurchaseAction } from '../../domain/plans';
 import { useEntitlement } from '../../session/useUserState';
-import type { PlansData } from './usePlansData';
 
 interface Props {
   plan: PaidPlan;

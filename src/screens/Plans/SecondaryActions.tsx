@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { PurchaseFlow } from './usePurchaseFlow';
 import { LegalLinks } from '../../components/LegalLinks';
 import { useManagePlan } from '../../components/plans/useManagePlan';
 import { TextButton } from '../../components/TextButton';
 import { spacing } from '../../theme/metrics';
-import type { PurchaseFlow } from './usePurchaseFlow';
 
 export function SecondaryActions({ flow }: { flow: PurchaseFlow }): ReactElement {
   const { t } = useTranslation();

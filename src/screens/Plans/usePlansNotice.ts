@@ -1,12 +1,12 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PriceState } from './usePlansData';
+import type { PurchaseFlow } from './usePurchaseFlow';
 import type { Notice } from '../../components/Notice';
 import { isBilledByOtherStore } from '../../domain/plans';
 import { useServices } from '../../session/contexts';
 import { useEntitlement } from '../../session/useUserState';
-import type { PriceState } from './usePlansData';
-import type { PurchaseFlow } from './usePurchaseFlow';
 
 const NOTICES = {
   unconfirmed: { icon: 'shield-checkmark-outline', tone: 'info' },

@@ -2,6 +2,9 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AiConsentCard } from './AiConsentCard';
+import { DocumentLinks } from './DocumentLinks';
+import { TopicCard } from './TopicCard';
 import { AppText } from '../../components/AppText';
 import { GradientView } from '../../components/GradientView';
 import { Illustration } from '../../components/Illustration';
@@ -11,9 +14,6 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SessionContext } from '../../session/contexts';
 import { sceneIllustrations } from '../../theme/illustrations';
 import { radii, spacing } from '../../theme/metrics';
-import { AiConsentCard } from './AiConsentCard';
-import { DocumentLinks } from './DocumentLinks';
-import { TopicCard } from './TopicCard';
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingIngredientSheet } from './MissingIngredientSheet';
 import { Notice } from '../../components/Notice';
 import { RecipeIngredientList } from '../../components/recipes/RecipeIngredientList';
 import { useHaveShare } from '../../components/recipes/useHaveShare';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { Recipe, RecipeIngredient } from '../../domain/types';
-import { MissingIngredientSheet } from './MissingIngredientSheet';
 
 export function IngredientsSection({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation();

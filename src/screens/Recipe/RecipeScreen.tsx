@@ -2,6 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
+import { AddMissingButton } from './AddMissingButton';
+import { IngredientsSection } from './IngredientsSection';
+import { HEADER_HEIGHT, RecipeHeader } from './RecipeHeader';
+import { HERO_SIZES, RecipeHero } from './RecipeHero';
+import { RecipeOverview } from './RecipeOverview';
+import { ReportButton } from './ReportButton';
+import { StepsSection } from './StepsSection';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -11,13 +18,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useRecipe } from '../../session/useUserState';
 import { gradients } from '../../theme/colors';
 import { useScheme } from '../../theme/useColors';
-import { AddMissingButton } from './AddMissingButton';
-import { IngredientsSection } from './IngredientsSection';
-import { HEADER_HEIGHT, RecipeHeader } from './RecipeHeader';
-import { HERO_SIZES, RecipeHero } from './RecipeHero';
-import { RecipeOverview } from './RecipeOverview';
-import { ReportButton } from './ReportButton';
-import { StepsSection } from './StepsSection';
 
 export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextButton } from '../../components/TextButton';
 import { ReportSheet } from './ReportSheet';
+import { TextButton } from '../../components/TextButton';
 
 export function ReportButton({ recipeId }: { recipeId: string }): ReactElement {
   const { t } = useTranslation();

@@ -3,15 +3,15 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { NoSavedRecipes } from './NoSavedRecipes';
+import { SavedRecipeTile, TILE_MARGIN } from './SavedRecipeTile';
+import { useSavedRecipes } from './useSavedRecipes';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
 import { matchesSearchQuery } from '../../domain/text';
 import type { Recipe } from '../../domain/types';
 import { sceneIllustrations } from '../../theme/illustrations';
 import { spacing } from '../../theme/metrics';
-import { NoSavedRecipes } from './NoSavedRecipes';
-import { SavedRecipeTile, TILE_MARGIN } from './SavedRecipeTile';
-import { useSavedRecipes } from './useSavedRecipes';
 
 /** At 100% text. Larger text needs proportionally more. */
 const MIN_TWO_COLUMN_WIDTH = 280;

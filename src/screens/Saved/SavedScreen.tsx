@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
 import { SavedRecipeGrid } from './SavedRecipeGrid';
 import { SavedTabs, type SavedTab } from './SavedTabs';
 import { SkippedDishList } from './SkippedDishList';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
 
 export function SavedScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SkippedDishRow } from './SkippedDishRow';
 import { CardRow } from '../../components/CardRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
@@ -10,7 +11,6 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useRecords } from '../../session/useUserState';
 import { dishIllustrations, sceneIllustrations } from '../../theme/illustrations';
 import { spacing } from '../../theme/metrics';
-import { SkippedDishRow } from './SkippedDishRow';
 
 export function SkippedDishList(): ReactElement {
   const { t } = useTranslation();

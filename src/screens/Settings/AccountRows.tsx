@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { SignOutSheet } from './SignOutSheet';
 import { CardRowGroup } from '../../components/CardRow';
 import { PreferenceRow } from '../../components/preferences/PreferenceRow';
 import { SheetRow } from '../../components/preferences/SheetRow';
-import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { SignOutSheet } from './SignOutSheet';
 
 export function AccountRows(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GuardedConfirmSheet } from './GuardedConfirmSheet';
 import type { ApiErrorCode } from '../../api/apiError';
 import { FieldError } from '../../components/FieldError';
 import { Notice } from '../../components/Notice';
@@ -8,7 +9,6 @@ import { ManagePlanButton } from '../../components/plans/ManagePlanButton';
 import { useRequest } from '../../hooks/useRequest';
 import { useAuth, useSession } from '../../session/contexts';
 import { useEntitlement } from '../../session/useUserState';
-import { GuardedConfirmSheet } from './GuardedConfirmSheet';
 
 /** Without the server's own response, it may have deleted the account. */
 const UNCONFIRMED_ERROR_CODES: ApiErrorCode[] = ['timeout', 'network_error', 'invalid_response'];

@@ -1,8 +1,7 @@
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { durationsMs } from '../../theme/metrics';
 
 /** Ignores the second tap of a double tap, which can land on a new confirm button. */
 export function GuardedConfirmSheet(props: ComponentProps<typeof ConfirmSheet>): ReactElement {
@@ -10,7 +9,7 @@ export function GuardedConfirmSheet(props: ComponentProps<typeof ConfirmSheet>):
   const [enabledLabel, setEnabledLabel] = useState<string | null>(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setEnabledLabel(confirmLabel), DOUBLE_TAP_INTERVAL_MS);
+    const timer = setTimeout(() => setEnabledLabel(confirmLabel), durationsMs.doubleTap);
     return () => clearTimeout(timer);
   }, [confirmLabel]);
 

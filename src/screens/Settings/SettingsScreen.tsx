@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountRows } from './AccountRows';
+import { formatSpeechRate } from './formatSpeechRate';
+import { SpeechRateSheet } from './SpeechRateSheet';
 import { PlanStatusCard } from '../../components/plans/PlanStatusCard';
 import { PreferenceRows } from '../../components/preferences/PreferenceRows';
 import { SheetRow } from '../../components/preferences/SheetRow';
@@ -11,9 +14,6 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useSession } from '../../session/contexts';
 import { useProfile } from '../../session/useUserState';
 import { updateProfile } from '../../store/profile';
-import { AccountRows } from './AccountRows';
-import { formatSpeechRate } from './formatSpeechRate';
-import { SpeechRateSheet } from './SpeechRateSheet';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GuardedConfirmSheet } from './GuardedConfirmSheet';
 import { useRequest } from '../../hooks/useRequest';
 import { useAuth, useSession } from '../../session/contexts';
 import { useUserState } from '../../session/useUserState';
 import { countUnsyncedChanges } from '../../store/userState';
 import { trySyncRecords } from '../../sync/trySyncRecords';
-import { GuardedConfirmSheet } from './GuardedConfirmSheet';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatSpeechRate } from './formatSpeechRate';
 import { Button } from '../../components/Button';
 import { StepperSheet } from '../../components/preferences/StepperSheet';
 import { SPEECH_RATE_RANGE } from '../../domain/preferences';
@@ -8,7 +9,6 @@ import { useSpeechSample } from '../../hooks/useSpeechSample';
 import { useSession } from '../../session/contexts';
 import { useProfile } from '../../session/useUserState';
 import { updateProfile } from '../../store/profile';
-import { formatSpeechRate } from './formatSpeechRate';
 
 export function SpeechRateSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { SetupHeader } from './SetupHeader';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -14,7 +15,6 @@ import { createDefaultPreferences } from '../../domain/preferences';
 import { useServices, useSession } from '../../session/contexts';
 import { completeSetup } from '../../store/profile';
 import { spacing } from '../../theme/metrics';
-import { SetupHeader } from './SetupHeader';
 
 /** With larger text, a pinned disclosure would leave no room for the rows. */
 const MAX_PINNED_FONT_SCALE = 1.3;

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyShoppingList } from './EmptyShoppingList';
+import { ShoppingItemSheet } from './ShoppingItemSheet';
+import { ShoppingRow } from './ShoppingRow';
 import { IngredientList } from '../../components/ingredients/IngredientList';
 import type { ListSection } from '../../components/ingredients/listRows';
 import { useItemEditor } from '../../components/ingredients/useItemEditor';
@@ -8,9 +11,6 @@ import { groupByAisle } from '../../domain/shoppingAisles';
 import type { ShoppingItem } from '../../domain/types';
 import { useRecords } from '../../session/useUserState';
 import { deleteShoppingItems, editShoppingItem } from '../../store/shopping';
-import { EmptyShoppingList } from './EmptyShoppingList';
-import { ShoppingItemSheet } from './ShoppingItemSheet';
-import { ShoppingRow } from './ShoppingRow';
 
 export function ShoppingList(): ReactElement {
   const { t } = useTranslation();

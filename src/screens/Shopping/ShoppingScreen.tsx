@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ShoppingField } from './ShoppingField';
+import { ShoppingList } from './ShoppingList';
 import { CollapsingHeader } from '../../components/ingredients/CollapsingHeader';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useRecords } from '../../session/useUserState';
-import { ShoppingField } from './ShoppingField';
-import { ShoppingList } from './ShoppingList';
 
 export function ShoppingScreen(): ReactElement {
   const { t } = useTranslation();

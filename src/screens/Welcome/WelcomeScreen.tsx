@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EmailForm } from './EmailForm';
+import { WelcomeIntro } from './WelcomeIntro';
+import { WelcomeScene } from './WelcomeScene';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
 import { GradientView } from '../../components/GradientView';
@@ -12,9 +15,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { spacing } from '../../theme/metrics';
-import { EmailForm } from './EmailForm';
-import { WelcomeIntro } from './WelcomeIntro';
-import { WelcomeScene } from './WelcomeScene';
 
 const HERO_RADIUS = 32;
 

@@ -1,5 +1,5 @@
-import { entries } from '../../../test/fakes/expoFileSystem';
 import { deviceDishPhotoFiles as files } from './dishPhotoFiles';
+import { entries } from '../../../test/fakes/expoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/fakes/expoFileSystem'));
 

@@ -1,8 +1,8 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
+import { convertPhoto, deleteTemporaryPhotos } from './photoConversion';
 import { entries } from '../../../test/fakes/expoFileSystem';
 import { DISH_PHOTO_FORMAT, INGREDIENT_PHOTO_FORMAT } from '../../domain/photoSizing';
-import { convertPhoto, deleteTemporaryPhotos } from './photoConversion';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/fakes/expoFileSystem'));
 jest.mock('expo-image-manipulator', () => ({

@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { calculateCenterCrop, limitLongEdge, type PhotoFormat } from '../../domain/photoSizing';
 import { deleteIfExists } from './dishPhotoFiles';
+import { calculateCenterCrop, limitLongEdge, type PhotoFormat } from '../../domain/photoSizing';
 
 export const JPEG_QUALITY = 0.85;
 

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { CODE_LABEL, openCodeScreen, submitEmail } from './support';
 import type { ErrorCode } from '../../../src/api/generated';
 import { createResponseError } from '../../fakes/httpServer';
 import { advanceTime, enterText, pressButton, renderApp, runAndSettle } from '../../renderApp';
 import { createTestServices } from '../../testServices';
-import { CODE_LABEL, openCodeScreen, submitEmail } from './support';
 
 const RESEND_DELAY_MS = 30_000;
 

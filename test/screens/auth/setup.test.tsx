@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { TEST_CREDENTIALS } from '../../factories';
 import {
@@ -11,6 +10,7 @@ import {
   renderSignedInApp,
   runAndSettle,
 } from '../../renderApp';
+import { setWindow } from '../../window';
 
 const AGREE_LABEL = 'Agree and open my kitchen';
 
@@ -42,7 +42,7 @@ it('names the currency of the selected country', async () => {
 });
 
 it.each([1, 2])('shows the AI disclosure with its button at font scale %d', async (fontScale) => {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  setWindow({ fontScale });
 
   await openSetup();
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { pressButton, renderApp, renderSignedInApp } from '../../renderApp';
+import { setWindow } from '../../window';
 
-beforeAll(() => {
+beforeEach(() => {
   const keyboardState = { ...KeyboardController.state(), isVisible: true, height: 253 };
   jest.mocked(useKeyboardState).mockImplementation((selector) => selector?.(keyboardState));
-  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } });
+  setWindow({ width: 320, height: 568 });
 });
 
 it('reduces Welcome to its form', async () => {

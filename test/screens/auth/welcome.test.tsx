@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { EMAIL_LABEL, openCodeScreen, submitEmail } from './support';
 import { createResponseError } from '../../fakes/httpServer';
 import {
   createSignedInServices,
@@ -9,7 +10,6 @@ import {
   renderApp,
   runAndSettle,
 } from '../../renderApp';
-import { EMAIL_LABEL, openCodeScreen, submitEmail } from './support';
 
 const INVALID_ADDRESS_MESSAGE = 'That doesn’t look like an e-mail address.';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { finishCooking, startCooking } from './startCooking';
 import { createPantryItem } from '../../factories';
 import { pressButton, pressControl } from '../../renderApp';
-import { finishCooking, startCooking } from './startCooking';
 
 async function cookFromStockedKitchen() {
   const pantryItems = ['chicken', 'onions', 'milk'].map((name) => createPantryItem(name));

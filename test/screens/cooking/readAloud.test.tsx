@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { finishCooking, startCooking, STEPS } from './startCooking';
 import { createProfile } from '../../factories';
 import type { FakeSpeech } from '../../fakes/speech';
 import { pressButton, runAndSettle } from '../../renderApp';
 import type { TestServices } from '../../testServices';
-import { finishCooking, startCooking, STEPS } from './startCooking';
 
 const ZULU_RECIPE = {
   language: 'zu' as const,

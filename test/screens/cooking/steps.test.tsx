@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { pressButton, restartApp, runAndSettle } from '../../renderApp';
 import { openCookingMode, renderAppWithSavedRecipe, startCooking, STEPS } from './startCooking';
+import { pressButton, restartApp, runAndSettle } from '../../renderApp';
 
 function getVisibleSteps() {
   return STEPS.filter((step) => screen.queryByText(step));

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { emitPhotoEvent, getStampText, openDishCamera, takeDishPhoto } from './support';
 import { DISH_PHOTO_FORMAT } from '../../../src/domain/photoSizing';
 import { CAMERA_PHOTO_URI } from '../../fakes/photos';
 import { pressButton } from '../../renderApp';
-import { emitPhotoEvent, getStampText, openDishCamera, takeDishPhoto } from './support';
 
 const STAMP_TEXTS = ['Chicken curry', '9 January 2027', 'Threepot'];
 

@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import {
+  createGenerationWith,
+  GENERATIONS_ROUTE,
+  getIdeaTitles,
+  IDEA_TITLES,
+  renderIdeasTab,
+  skipIdea,
+} from './support';
 import type { SkippedDish } from '../../../src/domain/types';
 import {
   createGeneration,
@@ -8,13 +16,6 @@ import {
   createRecipe,
 } from '../../factories';
 import { pressButton, runAndSettle } from '../../renderApp';
-import {
-  createGenerationWith,
-  GENERATIONS_ROUTE,
-  getIdeaTitles,
-  IDEA_TITLES,
-  renderIdeasTab,
-} from './support';
 
 function renderIdeas(recipe = createRecipe()) {
   return renderIdeasTab({ generations: [createGenerationWith(recipe)] });
@@ -62,7 +63,7 @@ describe('Skip', () => {
   it('removes the card', async () => {
     await renderIdeas();
 
-    await pressButton('Skip Chicken curry');
+    await skipIdea('Chicken curry');
 
     expect(getIdeaTitles()).toEqual(['Fried rice', 'Rice cakes']);
   });
@@ -70,14 +71,23 @@ describe('Skip', () => {
   it('says that the dish will not be offered again', async () => {
     await renderIdeas();
 
-    await pressButton('Skip Chicken curry');
+    await skipIdea('Chicken curry');
 
     expect(screen.getByRole('alert', { name: /won’t offer this dish again/ })).toBeOnTheScreen();
   });
 
+  it('ignores the second tap of a double tap, which lands on the next card', async () => {
+    await renderIdeas();
+
+    await pressButton('Skip Fried rice');
+    await pressButton('Skip Chicken curry');
+
+    expect(getIdeaTitles()).toEqual(['Chicken curry', 'Rice cakes']);
+  });
+
   it('is reverted by Undo', async () => {
     const { server } = await renderIdeas();
-    await pressButton('Skip Chicken curry');
+    await skipIdea('Chicken curry');
 
     await pressButton('Undo');
 
@@ -88,7 +98,7 @@ describe('Skip', () => {
   it('offers another generation after the third card', async () => {
     await renderIdeas();
 
-    for (const title of IDEA_TITLES) await pressButton(`Skip ${title}`);
+    for (const title of IDEA_TITLES) await skipIdea(title);
 
     expect(screen.getByText('All three skipped')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Get 3 different ideas' })).toBeEnabled();
@@ -97,7 +107,7 @@ describe('Skip', () => {
   it('acceptance 8: uploads a dish skipped offline before the next request', async () => {
     const { network, server } = await renderIdeas(createRecipe({ title: 'Beef stew' }));
     await runAndSettle(() => network.setConnected(false));
-    await pressButton('Skip Beef stew');
+    await skipIdea('Beef stew');
     // Reconnects without an event, so that the scheduler does not sync first.
     jest.spyOn(network, 'isConnected').mockResolvedValue(true);
     let skippedDishesAtRequest: SkippedDish[] = [];

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createGenerationWith, getIdeaTitles, IDEA_TITLES, renderIdeasTab } from './support';
 import { createRecipe, createSkippedDish } from '../../factories';
 import { openTab, pressButton, restartApp, runAndSettle } from '../../renderApp';
-import { createGenerationWith, getIdeaTitles, IDEA_TITLES, renderIdeasTab } from './support';
 
 /** One a day from 1 December, each with a dish named after its day. */
 function createDailyGenerations(generationCount: number) {

@@ -1,9 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { createEntitlement, createGeneration, createRecipe } from '../../factories';
-import { createResponseError, waitForTimeout } from '../../fakes/httpServer';
-import { advanceTime, pressButton, runAndSettle } from '../../renderApp';
-import type { AccountData } from '../../testServices';
 import {
   createGenerationWith,
   GENERATIONS_ROUTE,
@@ -11,6 +7,10 @@ import {
   IDEA_TITLES,
   renderIdeasTab,
 } from './support';
+import { createEntitlement, createGeneration, createRecipe } from '../../factories';
+import { createResponseError, waitForTimeout } from '../../fakes/httpServer';
+import { advanceTime, pressButton, runAndSettle } from '../../renderApp';
+import type { AccountData } from '../../testServices';
 
 async function failGeneration(accountData?: AccountData) {
   const services = await renderIdeasTab(accountData);

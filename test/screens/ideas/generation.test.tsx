@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { createIngredient, createProfile, createRecipe } from '../../factories';
-import { openTab, pressButton, renderSignedInApp, restartApp, runAndSettle } from '../../renderApp';
 import {
   createGenerationWith,
   createStockedPantry,
@@ -11,6 +9,8 @@ import {
   IDEA_TITLES,
   renderIdeasTab,
 } from './support';
+import { createIngredient, createProfile, createRecipe } from '../../factories';
+import { openTab, pressButton, renderSignedInApp, restartApp, runAndSettle } from '../../renderApp';
 
 function renderKitchenTab() {
   return renderSignedInApp({ pantryItems: createStockedPantry() });

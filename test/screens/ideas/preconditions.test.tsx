@@ -1,9 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import type { PantryItem } from '../../../src/domain/types';
-import { createPantryItem, createProfile } from '../../factories';
-import { createResponseError } from '../../fakes/httpServer';
-import { pressButton, pressControl, renderSignedInApp, runAndSettle } from '../../renderApp';
 import {
   createStockedPantry,
   GENERATIONS_ROUTE,
@@ -11,6 +7,10 @@ import {
   IDEA_TITLES,
   renderIdeasTab,
 } from './support';
+import type { PantryItem } from '../../../src/domain/types';
+import { createPantryItem, createProfile } from '../../factories';
+import { createResponseError } from '../../fakes/httpServer';
+import { pressButton, pressControl, renderSignedInApp, runAndSettle } from '../../renderApp';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

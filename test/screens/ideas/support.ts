@@ -1,8 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { Generation, Recipe } from '../../../src/domain/types';
+import { durationsMs } from '../../../src/theme/metrics';
 import { createGeneration, createPantryItem } from '../../factories';
-import { openTab, renderSignedInApp } from '../../renderApp';
+import { advanceTime, openTab, pressButton, renderSignedInApp } from '../../renderApp';
 import type { AccountData } from '../../testServices';
 
 export const GENERATIONS_ROUTE = 'POST /generations';
@@ -19,6 +20,11 @@ export async function renderIdeasTab(accountData: AccountData = {}) {
   const services = await renderSignedInApp({ pantryItems: createStockedPantry(), ...accountData });
   await openTab('Ideas');
   return services;
+}
+
+export async function skipIdea(title: string) {
+  await pressButton(`Skip ${title}`);
+  await advanceTime(durationsMs.doubleTap);
 }
 
 export function getIdeaTitles() {

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPantryItem } from '../../factories';
-import { getPantryRowTexts, setFontScale } from '../../ingredientLists';
+import { getPantryRowTexts } from '../../ingredientLists';
 import { enterText, pressButton, pressControl, renderSignedInApp } from '../../renderApp';
 
 beforeEach(async () => {
-  setFontScale(1);
   await renderSignedInApp({
     pantryItems: [
       createPantryItem('rice', { quantityText: '2 kg' }),

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
-import { KITCHEN_FIELD, setFontScale } from '../../ingredientLists';
+import { KITCHEN_FIELD } from '../../ingredientLists';
 import { pressButton, renderSignedInApp } from '../../renderApp';
 
 function setKeyboardVisible(isVisible: boolean) {
@@ -9,8 +9,6 @@ function setKeyboardVisible(isVisible: boolean) {
     .mocked(useKeyboardState)
     .mockImplementation((selector) => selector?.({ ...KeyboardController.state(), isVisible }));
 }
-
-beforeEach(() => setFontScale(1));
 
 describe('quota banner', () => {
   it.each([

@@ -9,7 +9,6 @@ import {
   createNames,
   getPantryRowTexts,
   KITCHEN_FIELD,
-  setFontScale,
   swipeRow,
 } from '../../ingredientLists';
 import {
@@ -19,6 +18,7 @@ import {
   renderSignedInApp,
   runAndSettle,
 } from '../../renderApp';
+import { setWindow } from '../../window';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -38,8 +38,6 @@ function getRowOffsets() {
     .map((content) => getAnimatedStyle(content).transform);
 }
 
-beforeEach(() => setFontScale(1));
-
 describe('rows', () => {
   it.each([
     [0, 'today'],
@@ -54,7 +52,7 @@ describe('rows', () => {
   });
 
   it('state the leftover flag in the caption at 200% text', async () => {
-    setFontScale(2);
+    setWindow({ fontScale: 2 });
 
     await renderSignedInApp({ pantryItems: [createLeftover('stew', 0)] });
 

@@ -7,7 +7,6 @@ import {
   createNames,
   getPantryRowTexts,
   KITCHEN_FIELD,
-  setFontScale,
 } from '../../ingredientLists';
 import {
   advanceTime,
@@ -28,8 +27,6 @@ function renderPantryOfSize(itemCount: number) {
     pantryItems: createNames(itemCount).map((name) => createPantryItem(name)),
   });
 }
-
-beforeEach(() => setFontScale(1));
 
 describe('add field', () => {
   it.each([

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createDetectionServices, DETECT_ROUTE, openCamera, openReview } from './support';
 import type { CameraPermission } from '../../../src/services/photos';
 import { createProfile } from '../../factories';
 import { CAMERA_TEST_ID, GALLERY_PHOTO_URI } from '../../fakes/photos';
 import { pressButton, runAndSettle } from '../../renderApp';
-import { createDetectionServices, DETECT_ROUTE, openCamera, openReview } from './support';
 
 const DENIED: CameraPermission = { status: 'denied', canAskAgain: false };
 const UNDETERMINED: CameraPermission = { status: 'undetermined', canAskAgain: true };

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { DETECT_ROUTE, openCamera, openReview, setDetectedItems } from './support';
 import { LONG_TIMEOUT_MS } from '../../../src/api/client';
 import { createProfile } from '../../factories';
 import { createNetworkError, createResponseError, waitForTimeout } from '../../fakes/httpServer';
 import { getConvertedPhotoUri } from '../../fakes/photos';
 import { advanceTime, pressButton, runAndSettle } from '../../renderApp';
 import type { TestServices } from '../../testServices';
-import { DETECT_ROUTE, openCamera, openReview, setDetectedItems } from './support';
 
 const CONVERTED_PHOTO_URI = getConvertedPhotoUri(0);
 

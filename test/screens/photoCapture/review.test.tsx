@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createDetectionServices, getReviewNames, openReview } from './support';
 import { createPantryItem } from '../../factories';
 import {
   enterText,
@@ -9,7 +10,6 @@ import {
   renderApp,
   runAndSettle,
 } from '../../renderApp';
-import { createDetectionServices, getReviewNames, openReview } from './support';
 
 describe('review', () => {
   it('marks and unchecks an item that is already in the pantry', async () => {

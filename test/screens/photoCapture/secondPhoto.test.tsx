@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { createResponseError } from '../../fakes/httpServer';
-import { CAMERA_PHOTO_URI } from '../../fakes/photos';
-import { pressButton, pressControl, runAndSettle } from '../../renderApp';
 import {
   createDetectedItem,
   DETECT_ROUTE,
@@ -11,6 +8,9 @@ import {
   openReview,
   setDetectedItems,
 } from './support';
+import { createResponseError } from '../../fakes/httpServer';
+import { CAMERA_PHOTO_URI } from '../../fakes/photos';
+import { pressButton, pressControl, runAndSettle } from '../../renderApp';
 
 const DETECTION_ERROR = createResponseError(502, 'detection_failed');
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPlansServices, queryButton } from './support';
 import { createGeneration, createRecipe, createSavedRecipe } from '../../factories';
 import { createResponseError } from '../../fakes/httpServer';
 import { createPaidEntitlement } from '../../fakes/purchaseVerifier';
 import { openTab, pressButton, renderApp, restartApp, runAndSettle } from '../../renderApp';
 import type { TestServices } from '../../testServices';
-import { createPlansServices, queryButton } from './support';
 
 const SAVED_RECIPE = createRecipe({ title: 'Bean stew' });
 

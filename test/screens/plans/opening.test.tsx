@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPlansServices, queryButton, renderAndOpenPlans, renderPlans } from './support';
 import { BillingError } from '../../../src/services/billing';
 import { createDeviceBilling } from '../../../src/services/device/billing';
 import { createResponseError } from '../../fakes/httpServer';
 import { createPaidEntitlement } from '../../fakes/purchaseVerifier';
 import { pressButton, pressControl, runAndSettle } from '../../renderApp';
-import { createPlansServices, queryButton, renderAndOpenPlans, renderPlans } from './support';
 
 describe('free plan', () => {
   it.each([

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { queryButton, renderPlans } from './support';
 import { TEST_CREDENTIALS } from '../../factories';
 import { createNetworkError, createResponseError } from '../../fakes/httpServer';
 import { createPaidEntitlement } from '../../fakes/purchaseVerifier';
 import { pressButton, pressControl, restartApp, runAndSettle } from '../../renderApp';
 import type { TestServices } from '../../testServices';
-import { queryButton, renderPlans } from './support';
 
 let services: TestServices;
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { queryButton, renderPlans } from './support';
 import { BillingError } from '../../../src/services/billing';
 import { createResponseError } from '../../fakes/httpServer';
 import { pressButton } from '../../renderApp';
-import { queryButton, renderPlans } from './support';
 
 async function renderPlansWithStorePlan() {
   const services = await renderPlans();

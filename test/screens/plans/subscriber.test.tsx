@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { queryButton, renderPlans } from './support';
 import { BillingError } from '../../../src/services/billing';
 import { createEntitlement } from '../../factories';
 import { createPaidEntitlement } from '../../fakes/purchaseVerifier';
 import { pressButton, pressControl } from '../../renderApp';
-import { queryButton, renderPlans } from './support';
 
 const CANCELLED = createPaidEntitlement('home', { nextPlan: 'free' });
 const GRACE_PERIOD = createPaidEntitlement('home', { hasPaymentProblem: true });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { renderRecipe } from './support';
 import { createIngredient, createRecipe, createSavedRecipe } from '../../factories';
 import { pressButton, runAndSettle } from '../../renderApp';
-import { renderRecipe } from './support';
 
 describe('the recipe screen', () => {
   it('shows the AI safety notice', async () => {

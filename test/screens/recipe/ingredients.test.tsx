@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderRecipe } from './support';
 import {
   createIngredient,
   createPantryItem,
@@ -7,7 +8,6 @@ import {
   createShoppingItem,
 } from '../../factories';
 import { openTab, pressButton } from '../../renderApp';
-import { renderRecipe } from './support';
 
 describe('ingredient marks', () => {
   it.each([

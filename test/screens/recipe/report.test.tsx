@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderRecipe } from './support';
 import { createRecipe } from '../../factories';
 import { pressButton, pressControl, runAndSettle } from '../../renderApp';
-import { renderRecipe } from './support';
 
 const RECIPE_ID = 'recipe-id';
 const REPORT_ROUTE = `POST /recipes/${RECIPE_ID}/reports`;

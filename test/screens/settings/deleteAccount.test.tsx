@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { openSettingsRow, pressConfirmButton, queryWelcomeButton } from './support';
 import type { Store } from '../../../src/domain/types';
 import { TEST_CREDENTIALS } from '../../factories';
 import { createNetworkError, createResponseError } from '../../fakes/httpServer';
 import { pressButton, runAndSettle } from '../../renderApp';
-import { openSettingsRow, pressConfirmButton, queryWelcomeButton } from './support';
 
 describe('confirmation', () => {
   it('sends no request when the user keeps the account', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, runAndSettle } from '../../renderApp';
 import { openSettingsRow } from './support';
+import { enterText, pressButton, runAndSettle } from '../../renderApp';
 
 const COUNTRY_SEARCH_LABEL = 'Search countries';
 

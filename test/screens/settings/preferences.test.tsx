@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { openSettings, openSettingsRow } from './support';
 import type { Profile } from '../../../src/domain/types';
 import { createPantryItem, createProfile } from '../../factories';
 import { enterText, pressButton, pressControl, restartApp, runAndSettle } from '../../renderApp';
-import { openSettings, openSettingsRow } from './support';
 
 describe('overview', () => {
   it('shows the signed-in address', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { openSettingsRow } from './support';
 import { createProfile } from '../../factories';
 import {
   pressButton,
@@ -9,7 +10,6 @@ import {
   runAndSettle,
 } from '../../renderApp';
 import { createTestServices } from '../../testServices';
-import { openSettingsRow } from './support';
 
 const TITLE = 'Privacy and terms';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { openSettingsRow, pressConfirmButton, queryWelcomeButton } from './support';
 import { createNetworkError } from '../../fakes/httpServer';
 import { pressButton, runAndSettle } from '../../renderApp';
-import { openSettingsRow, pressConfirmButton, queryWelcomeButton } from './support';
 
 async function openSignOutWithUnsyncedEdit() {
   const services = await openSettingsRow('Servings');

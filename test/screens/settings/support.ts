@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { durationsMs } from '../../../src/theme/metrics';
 import { advanceTime, pressButton, renderSignedInApp } from '../../renderApp';
 import type { AccountData } from '../../testServices';
 
@@ -17,7 +18,7 @@ export async function openSettingsRow(label: string, accountData?: AccountData) 
 
 /** Waits until the press no longer counts as part of a double tap. */
 export async function pressConfirmButton(label: string) {
-  await advanceTime(400);
+  await advanceTime(durationsMs.doubleTap);
   await pressButton(label);
 }
 

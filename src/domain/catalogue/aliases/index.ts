@@ -1,4 +1,3 @@
-import type { Language } from '../../types';
 import { AFRIKAANS_ALIASES } from './af';
 import { GERMAN_ALIASES } from './de';
 import { ENGLISH_ALIASES } from './en';
@@ -8,6 +7,7 @@ import { ITALIAN_ALIASES } from './it';
 import { DUTCH_ALIASES } from './nl';
 import { PORTUGUESE_ALIASES } from './pt';
 import { ZULU_ALIASES } from './zu';
+import type { Language } from '../../types';
 
 /** Model-written. No native speaker has reviewed them. */
 const ALIAS_TABLES = new Map<Language, Partial<Record<string, string[]>>>([

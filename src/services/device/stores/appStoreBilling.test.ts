@@ -1,10 +1,10 @@
+import { createAppStoreBilling } from './appStoreBilling';
 import {
   FakeStoreKit,
   HOME_PRODUCT_ID,
   PRO_PRODUCT_ID,
 } from '../../../../test/fakes/nativeBilling';
 import { BillingError, type Billing } from '../../billing';
-import { createAppStoreBilling } from './appStoreBilling';
 
 let storeKit: FakeStoreKit;
 let billing: Billing;

@@ -1,3 +1,6 @@
+import { throwBillingError } from './nativeErrors';
+import { PRODUCT_IDS } from './products';
+import { openSubscriptionPage } from './subscriptionPage';
 import type { StoreKitModule } from '../../../../modules/store-billing/types';
 import type { PaidPlan } from '../../../domain/plans';
 import {
@@ -8,9 +11,6 @@ import {
   type RestoreResult,
   type StoreTransaction,
 } from '../../billing';
-import { throwBillingError } from './nativeErrors';
-import { PRODUCT_IDS } from './products';
-import { openSubscriptionPage } from './subscriptionPage';
 
 async function getPlans(storeKit: StoreKitModule): Promise<PlanPrices> {
   const products = await storeKit.getProducts(Object.values(PRODUCT_IDS)).catch(throwBillingError);

@@ -1,3 +1,4 @@
+import { createGooglePlayBilling } from './googlePlayBilling';
 import {
   createPlayOffer,
   createPlayPurchase,
@@ -6,7 +7,6 @@ import {
   PRO_PRODUCT_ID,
 } from '../../../../test/fakes/nativeBilling';
 import { BillingError, type Billing } from '../../billing';
-import { createGooglePlayBilling } from './googlePlayBilling';
 
 const USER_CANCELED = 1;
 const BILLING_UNAVAILABLE = 3;

@@ -1,3 +1,13 @@
+import {
+  convertToPurchaseResult,
+  convertToTransactions,
+  isPending,
+  selectMonthlyBasePlan,
+  selectReplacement,
+} from './googlePlayRules';
+import { throwBillingError } from './nativeErrors';
+import { PRODUCT_IDS } from './products';
+import { openSubscriptionPage } from './subscriptionPage';
 import type {
   EventSubscription,
   PlayBillingFlowOptions,
@@ -13,16 +23,6 @@ import {
   type PurchaseResult,
   type StoreTransaction,
 } from '../../billing';
-import {
-  convertToPurchaseResult,
-  convertToTransactions,
-  isPending,
-  selectMonthlyBasePlan,
-  selectReplacement,
-} from './googlePlayRules';
-import { throwBillingError } from './nativeErrors';
-import { PRODUCT_IDS } from './products';
-import { openSubscriptionPage } from './subscriptionPage';
 
 const RESPONSE_CODES = { ok: 0, userCanceled: 1, itemAlreadyOwned: 7 };
 

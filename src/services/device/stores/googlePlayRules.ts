@@ -1,4 +1,5 @@
 /** Selects offers and replacements, and converts Google Play's results. No I/O. */
+import { PRODUCT_IDS } from './products';
 import type {
   PlayOffer,
   PlayPurchase,
@@ -6,7 +7,6 @@ import type {
 } from '../../../../modules/store-billing/types';
 import { isUpgrade, PAID_PLANS, type PaidPlan } from '../../../domain/plans';
 import { BillingError, type PurchaseResult, type StoreTransaction } from '../../billing';
-import { PRODUCT_IDS } from './products';
 
 const PURCHASE_STATES = { purchased: 1, pending: 2 };
 // From SubscriptionProductReplacementParams. In SubscriptionUpdateParams, 5 charges the full price.

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 
-import { BillingError } from '../../billing';
 import { openSubscriptionPage } from './subscriptionPage';
+import { BillingError } from '../../billing';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 

@@ -1,9 +1,9 @@
 import { openURL } from 'expo-linking';
 
-import type { Plan, Store } from '../../../domain/types';
-import type { ManagedSubscription } from '../../billing';
 import { throwBillingError } from './nativeErrors';
 import { PRODUCT_IDS } from './products';
+import type { Plan, Store } from '../../../domain/types';
+import type { ManagedSubscription } from '../../billing';
 
 const ANDROID_PACKAGE_NAME = 'app.threepot.mobile';
 const APP_STORE_URL = 'https://apps.apple.com/account/subscriptions';

@@ -1,6 +1,6 @@
+import { openSubscriptionPage } from './subscriptionPage';
 import type { Store } from '../../../domain/types';
 import { BillingError, type Billing } from '../../billing';
-import { openSubscriptionPage } from './subscriptionPage';
 
 function rejectCall(): Promise<never> {
   return Promise.reject(new BillingError('This build does not include modules/store-billing'));

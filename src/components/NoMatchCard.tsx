@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { sceneIllustrations } from '../../theme/illustrations';
-import { sizes, spacing } from '../../theme/metrics';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Illustration } from '../Illustration';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Illustration } from './Illustration';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { sceneIllustrations } from '../theme/illustrations';
+import { sizes, spacing } from '../theme/metrics';
 
 /** Shorter than `EmptyState`, so that it fits between a search field and the keyboard. */
 export function NoMatchCard({ title }: { title: string }): ReactElement {
