@@ -53,7 +53,7 @@ export default defineConfig({
       reuseExistingServer: !process.env.CI,
     },
     {
-      command: `expo export --platform web dev && expo serve dev --port ${APP_PORT}`,
+      command: `expo export --platform web dev && expo serve dev/dist --port ${APP_PORT}`,
       port: APP_PORT,
       env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       timeout: 600_000,
