@@ -18,6 +18,7 @@ ACCEPTED_BODIES = {
     "markdown_fence": lambda text: build_completion(f"```json\n{text}\n```"),
     "prose_around_fence": lambda text: build_completion(f"Here it is:\n```\n{text}\n```\nEnjoy!"),
     "think_block": lambda text: build_completion(f"<think>Use {{rice}}.\n</think>\n{text}"),
+    "think_block_opened_by_template": lambda text: build_completion(f"Use {{rice}}.</think>{text}"),
     "reasoning_field": lambda text: build_completion(text, reasoning_content="Use {rice}."),
     "content_parts": lambda text: build_completion(
         [{"type": "thinking", "thinking": [{"text": "{"}]}, {"type": "text", "text": text}]

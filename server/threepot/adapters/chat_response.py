@@ -1,6 +1,5 @@
 """Extracts validated output from the body of a chat-completions response."""
 
-import re
 from typing import TypeVar
 
 from pydantic import BaseModel, JsonValue, ValidationError
@@ -11,7 +10,6 @@ from threepot.schemas.errors import describe_validation_error
 OutputT = TypeVar("OutputT", bound=BaseModel)
 
 FAILED_FINISH_REASONS = {"length", "content_filter", "error", "abort", "repetition"}
-LEADING_REASONING = re.compile(r"\A\s*<think>.*?</think>", re.DOTALL)
 
 
 class ContentPart(BaseModel):
@@ -64,7 +62,8 @@ def get_complete_message(response: ChatResponse) -> Message:
 def get_message_text(message: Message) -> str:
     if isinstance(message.content, list):
         return "".join(part.text for part in message.content if part.type == "text")
-    return LEADING_REASONING.sub("", message.content or "")
+    # Some chat templates put the opening <think> tag in the prompt, so only its end is reliable.
+    return (message.content or "").split("</think>", maxsplit=1)[-1]
 
 
 def extract_json_object(text: str) -> str:
