@@ -89,6 +89,23 @@ def test_english_steps_is_null_for_english_recipe(account, recipe_generator):
     assert generate_recipes(account, language="en")[0]["englishSteps"] is None
 
 
+@pytest.mark.parametrize("step_number", ["1. ", "1.", "12) ", "Step 1: ", "١. ", "1、"])
+def test_step_number_is_removed(account, recipe_generator, step_number):
+    fields = {"steps": [f"{step_number}Thosa."], "englishSteps": [f"{step_number}Fry."]}
+    recipe_generator.recipe_fields["quickest"] = fields
+
+    recipe = generate_recipes(account, language="zu")[0]
+
+    assert (recipe["steps"], recipe["englishSteps"]) == (["Thosa."], ["Fry."])
+
+
+@pytest.mark.parametrize("step", ["2 Eier verquirlen.", "1.5 litres go in.", "2、3分炒める。"])
+def test_leading_amount_stays_in_step(account, recipe_generator, step):
+    recipe_generator.recipe_fields["quickest"] = {"steps": [step]}
+
+    assert generate_recipes(account)[0]["steps"] == [step]
+
+
 def test_repeated_allergen_is_listed_once(account, recipe_generator):
     recipe_generator.recipe_fields["quickest"] = {"allergens": ["milk", "eggs", "milk"]}
 

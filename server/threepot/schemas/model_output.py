@@ -1,16 +1,31 @@
 """What a model must return. Output that fails validation is a failed generation."""
 
+import re
 from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from threepot.schemas.base import DishTitle, Sanitized, Schema
 from threepot.schemas.pantry import MAX_PANTRY_ITEM_COUNT, DetectedItem
 from threepot.schemas.preferences import Allergen
 from threepot.schemas.recipes import DishIllustration, RecipeIngredient, Slot
 
+# A digit directly after the punctuation makes an amount, as in "1.5 litres".
+STEP_NUMBER = re.compile(r"^(step )?\d{1,2}[.):、](?=\D)\s*", re.IGNORECASE)
+
+
+def remove_step_number(step: str) -> str:
+    """The app numbers the steps itself."""
+    return STEP_NUMBER.sub("", step)
+
+
 Minutes = Annotated[int, Field(ge=1, le=600)]
-Step = Annotated[str, StringConstraints(min_length=1, max_length=1000), Sanitized]
+Step = Annotated[
+    str,
+    StringConstraints(min_length=1, max_length=1000),
+    Sanitized,
+    AfterValidator(remove_step_number),
+]
 
 
 class SelectedDish(Schema):
