@@ -27,6 +27,13 @@ def test_response_lists_detected_items(account, ingredient_detector, items):
     assert post_photo(account).json == {"items": items}
 
 
+@pytest.mark.parametrize("quantity_text", ["", " ", "null", "Null"])
+def test_placeholder_quantity_becomes_null(account, ingredient_detector, quantity_text):
+    ingredient_detector.items = [build_detected_item("eggs", quantityText=quantity_text)]
+
+    assert post_photo(account).json["items"][0]["quantityText"] is None
+
+
 def test_household_chemical_is_omitted(account, ingredient_detector):
     ingredient_detector.items.append(build_detected_item("lejía", englishName="bleach"))
 

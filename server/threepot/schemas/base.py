@@ -38,6 +38,12 @@ def sanitize_text(value: object) -> object:
     return UNSTORABLE_CHARACTERS.sub("", value).strip() if isinstance(value, str) else value
 
 
+def convert_placeholder_to_none(value: object) -> object:
+    """A model can write a blank or the word "null" where it means JSON's null."""
+    text = sanitize_text(value)
+    return None if isinstance(text, str) and text.lower() in ("", "null") else value
+
+
 def normalize_timestamp(value: datetime) -> datetime:
     """Convert to UTC and whole milliseconds, so that the stored value equals the app's copy."""
     return value.astimezone(UTC).replace(microsecond=value.microsecond // 1000 * 1000)
@@ -49,6 +55,7 @@ def format_timestamp(value: datetime) -> str:
 
 
 Sanitized = BeforeValidator(sanitize_text)
+PlaceholderAsNone = BeforeValidator(convert_placeholder_to_none)
 
 IngredientName = Annotated[str, StringConstraints(min_length=1, max_length=60), Sanitized]
 QuantityText = Annotated[str, StringConstraints(max_length=120), Sanitized]

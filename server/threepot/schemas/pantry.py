@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import Field, InstanceOf, WithJsonSchema
 from werkzeug.datastructures import FileStorage
 
-from threepot.schemas.base import IngredientName, QuantityText, Schema
+from threepot.schemas.base import IngredientName, PlaceholderAsNone, QuantityText, Schema
 from threepot.schemas.locale import Language
 
 MAX_PANTRY_ITEM_COUNT = 200
@@ -28,7 +28,7 @@ class DetectionForm(Schema):
 class DetectedItem(Schema):
     name: IngredientName
     english_name: IngredientName
-    quantity_text: QuantityText | None
+    quantity_text: Annotated[QuantityText | None, PlaceholderAsNone]
     is_leftover: bool
 
 

@@ -1,9 +1,10 @@
 from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import Field
 
-from threepot.schemas.base import IngredientName, QuantityText, Schema, Timestamp, sanitize_text
+from threepot.schemas.base import IngredientName, PlaceholderAsNone, QuantityText, Schema, Timestamp
 from threepot.schemas.locale import Language
 from threepot.schemas.preferences import Allergen
 
@@ -60,14 +61,9 @@ class RecipeIngredient(Schema):
     english_name: IngredientName
     amount: QuantityText
     category: Category
-    pantry_item_name: IngredientName | None = Field(
+    pantry_item_name: Annotated[IngredientName | None, PlaceholderAsNone] = Field(
         description="The exact name of the pantry item that supplies this ingredient, or null."
     )
-
-    @field_validator("pantry_item_name", mode="before")
-    @classmethod
-    def convert_blank_to_none(cls, value: object) -> object:
-        return sanitize_text(value) or None
 
 
 class Recipe(Schema):
