@@ -6,7 +6,8 @@ from sqlalchemy import select
 from tests.accounts import create_account
 from tests.auth.client import count_concurrent_outcomes, request_code, sign_in_user
 from tests.detection.client import post_photo
-from tests.generations.client import generate_recipes, get_error
+from tests.generations.client import generate_recipes
+from tests.responses import get_error
 from tests.subscriptions import subscribe_account
 from tests.sync.client import push_changes
 from tests.sync.records import create_record_per_collection

@@ -5,7 +5,7 @@ from pydantic import SecretStr
 
 from tests.auth.client import EMAIL, request_code, request_codes, verify_code
 from tests.fakes.mailer import extract_code
-from tests.generations.client import get_error
+from tests.responses import get_error
 from threepot.extensions import db
 
 

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from tests.auth.client import count_concurrent_outcomes, request_code, request_codes, sign_in_user
-from tests.generations.client import get_error
+from tests.responses import get_error
 from threepot.extensions import db
 from threepot.models.auth import SignInCodeRow
 from threepot.services.sign_in_codes import delete_expired_codes

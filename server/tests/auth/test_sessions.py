@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from tests.accounts import create_account
 from tests.auth.client import sign_in_user
-from tests.generations.client import get_error
+from tests.responses import get_error
 from threepot.extensions import db
 from threepot.models.auth import SessionRow
 from threepot.services.sessions import delete_expired_sessions

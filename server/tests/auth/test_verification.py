@@ -9,7 +9,7 @@ from tests.auth.client import (
     sign_in_user,
     verify_code,
 )
-from tests.generations.client import get_error
+from tests.responses import get_error
 
 INVALID_CODE = (400, "invalid_code")
 

@@ -9,7 +9,8 @@ import pytest
 from dev.query_log import observe_queries
 from tests.accounts import DELETED_ACCOUNT_ID, create_account
 from tests.billing.client import get_entitlement, get_quota, get_stored_entitlement, run_refresh_job
-from tests.generations.client import get_error, post_generation
+from tests.generations.client import post_generation
+from tests.responses import get_error
 from tests.subscriptions import (
     PERIOD_DURATION,
     FakeSubscription,

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.billing.client import get_quota, get_stored_entitlement, run_refresh_job
-from tests.generations.client import get_error
+from tests.responses import get_error
 from tests.subscriptions import PERIOD_DURATION, FakeSubscription, set_period_used
 from threepot.extensions import db
 from threepot.schemas.entitlement import Plan

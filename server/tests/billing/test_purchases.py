@@ -1,7 +1,7 @@
 import pytest
 
 from tests.billing.client import get_stored_entitlement, use_generations
-from tests.generations.client import get_error
+from tests.responses import get_error
 from tests.subscriptions import FakeSubscription, post_purchase
 from threepot.ports.purchase_verifier import InvalidPurchaseError, PurchasePendingError, StoreError
 from threepot.schemas.entitlement import Plan, Store

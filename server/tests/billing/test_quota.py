@@ -2,7 +2,8 @@ import pytest
 
 from dev.query_log import record_queries
 from tests.billing.client import get_entitlement, get_quota, get_stored_entitlement, use_generations
-from tests.generations.client import get_error, post_generation
+from tests.generations.client import post_generation
+from tests.responses import get_error
 from tests.subscriptions import FakeSubscription, set_period_used, subscribe_account
 from threepot.schemas.entitlement import Plan, Store
 from threepot.schemas.subscriptions import SubscriptionStatus

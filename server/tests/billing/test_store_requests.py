@@ -5,7 +5,8 @@ from datetime import timedelta
 import pytest
 
 from tests.billing.client import get_entitlement, get_quota, use_generations
-from tests.generations.client import get_error, post_generation
+from tests.generations.client import post_generation
+from tests.responses import get_error
 from tests.subscriptions import PERIOD_DURATION, set_period_used, subscribe_account
 from threepot.errors import ApiError
 from threepot.models.generations import GenerationRow

@@ -8,10 +8,10 @@ from tests.fakes.recipe_generator import build_ingredient, build_recipe
 from tests.generations.client import (
     assert_failed_without_charge,
     generate_recipes,
-    get_error,
     get_remaining_count,
     post_generation,
 )
+from tests.responses import get_error
 
 # Each function builds a response body from the JSON text of valid output.
 ACCEPTED_BODIES = {

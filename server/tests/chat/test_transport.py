@@ -11,9 +11,9 @@ from tests.fakes.chat_server import build_completion, build_json_response
 from tests.generations.client import (
     WAIT_TIMEOUT_SECONDS,
     assert_failed_without_charge,
-    get_error,
     post_generation,
 )
+from tests.responses import get_error
 from threepot.adapters import chat_transport
 from threepot.services import deadlines
 

@@ -7,7 +7,8 @@ import time_machine
 from tests.accounts import create_account
 from tests.detection.client import post_photo
 from tests.fakes.ingredient_detector import build_detected_item
-from tests.generations.client import get_error, get_remaining_count, raise_model_error
+from tests.generations.client import get_remaining_count, raise_model_error
+from tests.responses import get_error
 from tests.subscriptions import subscribe_account
 from threepot.extensions import db
 

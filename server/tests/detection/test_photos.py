@@ -6,7 +6,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from tests.detection.client import create_photo, encode_image, post_photo
-from tests.generations.client import get_error
+from tests.responses import get_error
 
 MEGABYTE = 1024 * 1024
 JPEG = create_photo(size=(64, 48))

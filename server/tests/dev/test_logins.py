@@ -7,7 +7,8 @@ from dev.logins.modes import MODE_BY_NAME
 from tests.auth.client import request_code, request_codes, verify_code
 from tests.detection.client import post_photo
 from tests.fakes.mailer import extract_code
-from tests.generations.client import get_error, post_generation
+from tests.generations.client import post_generation
+from tests.responses import get_error
 from tests.sync.client import pull_page, pull_records
 
 

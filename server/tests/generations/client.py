@@ -3,6 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
+from tests.responses import get_error
 from tests.sync.client import pull_page, push_changes
 from tests.sync.records import create_cook_event, create_skipped_dish
 from threepot.ports.model_error import ModelError
@@ -27,10 +28,6 @@ def generate_recipes(account, **fields):
     response = post_generation(account, **fields)
     assert response.status_code == 200, response.text
     return response.json["recipes"]
-
-
-def get_error(response):
-    return response.status_code, response.json.get("code")
 
 
 def get_remaining_count(account):

@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.generations.client import get_error, get_remaining_count, post_generation
+from tests.generations.client import get_remaining_count, post_generation
+from tests.responses import get_error
 from tests.subscriptions import subscribe_account
 from threepot.extensions import db
 

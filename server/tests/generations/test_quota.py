@@ -10,11 +10,11 @@ from tests.accounts import create_account
 from tests.generations.client import (
     assert_failed_without_charge,
     generate_recipes,
-    get_error,
     get_remaining_count,
     post_generation,
     raise_model_error,
 )
+from tests.responses import get_error
 from tests.subscriptions import subscribe_account
 
 GENERATION_ID = str(uuid4())

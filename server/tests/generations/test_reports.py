@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.generations.client import generate_recipes, get_error
+from tests.generations.client import generate_recipes
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 
 from tests.fakes.recipe_generator import build_ingredient
-from tests.generations.client import generate_recipes, get_error, post_generation
+from tests.generations.client import generate_recipes, post_generation
+from tests.responses import get_error
 from tests.sync.client import pull_page, push_changes
 from tests.sync.records import create_profile
 from threepot.extensions import socketio

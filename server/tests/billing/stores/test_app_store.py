@@ -11,7 +11,7 @@ from tests.billing.stores.fake_app_store import (
     create_error_response,
     get_epoch_milliseconds,
 )
-from tests.generations.client import get_error
+from tests.responses import get_error
 from tests.subscriptions import PERIOD_DURATION, post_purchase, set_period_used
 from threepot.ports.purchase_verifier import SubscriptionState
 from threepot.schemas.entitlement import Plan, Store
