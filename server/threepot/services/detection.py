@@ -1,9 +1,8 @@
 """Finds the ingredients in a photo. A detection uses no generation, and has a daily limit."""
 
+import logging
 from functools import partial
 from uuid import UUID
-
-from flask import current_app
 
 from threepot.dependencies import get_services
 from threepot.errors import ApiError
@@ -24,6 +23,8 @@ from threepot.services.revisions import lock_user
 FREE_DAILY_LIMIT = 15
 PAID_DAILY_LIMIT = 60
 
+logger = logging.getLogger(__name__)
+
 
 def detect_items(user_id: UUID, upload: bytes, language: Language) -> list[DetectedItem]:
     jpeg = sanitize_photo(upload)
@@ -33,7 +34,7 @@ def detect_items(user_id: UUID, upload: bytes, language: Language) -> list[Detec
     try:
         items = run_model_call(call, deadline)
     except ModelError as error:
-        current_app.logger.warning("Detection failed: %s", error)
+        logger.warning("Detection failed: %s", error)
         raise ApiError(ErrorCode.DETECTION_FAILED, "The model gave no valid item list") from error
     return [item for item in items if not has_household_chemical(item.name, item.english_name)]
 

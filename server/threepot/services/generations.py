@@ -1,9 +1,9 @@
 """A generation: one transaction reserves it, the model runs, and a second one charges it."""
 
+import logging
 from datetime import timedelta
 from uuid import UUID
 
-from flask import current_app
 from sqlalchemy import delete, select
 
 from threepot.dependencies import get_services
@@ -31,6 +31,8 @@ from threepot.services.revisions import commit_and_notify, lock_user
 
 STALE_GENERATION_AGE = timedelta(days=1)
 
+logger = logging.getLogger(__name__)
+
 
 def run_generation(user_id: UUID, request: GenerationRequest) -> GenerationResponse:
     # Before the refresh, so that recipes already paid for do not depend on the store.
@@ -54,7 +56,7 @@ def run_attempt(user_id: UUID, attempt_id: UUID, context: GenerationContext) -> 
     try:
         ideas = generate_ideas(get_services().recipe_generator, context)
     except ModelError as error:
-        current_app.logger.warning("Generation failed: %s", error)
+        logger.warning("Generation failed: %s", error)
         commit_failure(user_id, attempt_id)
         raise ApiError(ErrorCode.GENERATION_FAILED, "The model gave no valid recipes") from error
     recipes = [build_recipe_row(slot, idea, context) for slot, idea in ideas.items()]
