@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { shallow as isShallowEqual } from 'zustand/shallow';
 
 import type { Network } from '../network';
 
@@ -10,7 +11,13 @@ function hasConnection(state: NetworkState): boolean {
 export const deviceNetwork: Network = {
   isConnected: async () => hasConnection(await getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(hasConnection(state)));
+    let previousState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state whenever the signal strength or the bandwidth estimate changes.
+      if (isShallowEqual(state, previousState)) return;
+      previousState = state;
+      listener(hasConnection(state));
+    });
     return () => subscription.remove();
   },
 };
