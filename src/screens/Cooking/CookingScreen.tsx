@@ -1,4 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { FinishedControls } from './FinishedControls';
 import { FinishedPage } from './FinishedPage';
@@ -15,6 +17,7 @@ import { useRecipe } from '../../session/useUserState';
 import { recordCookEvent } from '../../store/cookEvents';
 
 export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>): ReactElement {
+  const { t } = useTranslation();
   const { store } = useSession();
   const recipe = useRecipe(route.params.recipeId);
   const [stepIndex, setStepIndex] = useState(0);
@@ -24,13 +27,21 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>): Re
   const reader = useStepReader(recipe, stepIndex, showNextStep);
   useKeepAwake();
 
-  // Not updater functions: a tap that coincides with the end of an utterance must move one step.
+  function showStep(index: number): void {
+    // No updater function: a tap that coincides with the end of an utterance must move one step.
+    setStepIndex(index);
+    // A screen reader would speak over the reading.
+    if (reader.mode) return;
+    const progress = t('cooking.stepCount', { number: index + 1, total: recipe.steps.length });
+    AccessibilityInfo.announceForAccessibility(`${progress}. ${recipe.steps[index]}`);
+  }
+
   function showNextStep(): void {
-    setStepIndex(Math.min(stepIndex + 1, lastStepIndex));
+    showStep(Math.min(stepIndex + 1, lastStepIndex));
   }
 
   function showPreviousStep(): void {
-    setStepIndex(Math.max(stepIndex - 1, 0));
+    showStep(Math.max(stepIndex - 1, 0));
   }
 
   function ensureCookEvent(): string {

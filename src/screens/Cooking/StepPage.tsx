@@ -6,9 +6,9 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { IngredientsButton } from './IngredientsButton';
 import type { StepReader } from './useStepReader';
+import { AnnouncedNotice } from '../../components/AnnouncedNotice';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { Notice } from '../../components/Notice';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedBar } from '../../components/SegmentedBar';
 import { LANGUAGES } from '../../domain/languages';
@@ -64,7 +64,7 @@ export function StepPage({
           {/* The key resets the scroll position and replays the fade. */}
           <ScreenScrollView key={stepIndex} persistentScrollbar indicatorStyle="white">
             {voiceProblem && (
-              <Notice
+              <AnnouncedNotice
                 tone="warning"
                 icon="volume-mute-outline"
                 message={t(`cooking.${voiceProblem}`, {

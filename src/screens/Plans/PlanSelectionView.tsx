@@ -2,7 +2,6 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
-import { AnnouncedNotice } from './AnnouncedNotice';
 import { PlanCard } from './PlanCard';
 import { PlanSummary } from './PlanSummary';
 import { PrimaryAction } from './PrimaryAction';
@@ -10,6 +9,7 @@ import { SecondaryActions } from './SecondaryActions';
 import { usePlansData } from './usePlansData';
 import { usePlansNotice } from './usePlansNotice';
 import type { PurchaseFlow } from './usePurchaseFlow';
+import { AnnouncedNotice } from '../../components/AnnouncedNotice';
 import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Notice } from '../../components/Notice';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Notice } from './Notice';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 export function AnnouncedNotice(props: ComponentProps<typeof Notice>): ReactElement {
   useAnnouncement(props.message);
