@@ -13,5 +13,8 @@ interface Props {
 export function Spinner({ size = 'small', color = 'success' }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  return <ActivityIndicator size={size} color={colors[color]} aria-label={t('common.loading')} />;
+  // `ActivityIndicator` does not convert `aria-label` to the native prop.
+  return (
+    <ActivityIndicator size={size} color={colors[color]} accessibilityLabel={t('common.loading')} />
+  );
 }

@@ -27,7 +27,8 @@ export function AiConsentCard(): ReactElement | null {
         </AppText>
       </View>
       <Switch
-        aria-label={t('privacy.consent.label')}
+        // `Switch` does not convert `aria-label` to the native prop.
+        accessibilityLabel={t('privacy.consent.label')}
         value={profile.hasAiConsent}
         onValueChange={(hasAiConsent) => updateProfile(store, { hasAiConsent })}
         trackColor={{ true: colors.success, false: colors.textSecondary }}

@@ -48,6 +48,12 @@ it.each([false, true])('sets hasAiConsent to %s with the switch', async (hasAiCo
   expect(server.getRecords('profiles')).toMatchObject([{ hasAiConsent }]);
 });
 
+it('gives the switch a native accessibility label', async () => {
+  await openSettingsRow(TITLE);
+
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Use the AI service');
+});
+
 it('opens during Setup without the switch', async () => {
   await renderSignedInApp({ profiles: [] });
 
