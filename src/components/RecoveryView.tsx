@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -20,6 +21,7 @@ export function RecoveryView({ title, message, onRetry }: Props): ReactElement {
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
+      <StatusBar style="auto" />
       <ScreenScrollView>
         <EmptyState
           illustration={dishIllustrations.stew}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 
 import { createShoppingItem } from '../factories';
 import { createNetworkError } from '../fakes/httpServer';
@@ -42,6 +43,15 @@ describe('first sync', () => {
     await renderApp(services);
 
     expect(screen.getByText('Opening your kitchen…')).toBeOnTheScreen();
+  });
+
+  it('sets a dark status bar on the loading state', async () => {
+    const services = await createSignedInServices();
+    services.server.delayResponses('PUT /sync');
+
+    await renderApp(services);
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('dark-content');
   });
 
   it('opens the tabs when a retry succeeds', async () => {

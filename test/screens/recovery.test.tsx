@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 
 import { createSignedInServices, pressButton, renderApp } from '../renderApp';
 
@@ -19,6 +20,12 @@ it('shows the recovery screen after a render error', async () => {
   await renderWithFailingSetup();
 
   expect(screen.getByText(/Your kitchen and recipes are safe/)).toBeOnTheScreen();
+});
+
+it('sets a dark status bar in the light scheme', async () => {
+  await renderWithFailingSetup();
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('dark-content');
 });
 
 it('renders the app again on retry', async () => {

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -33,6 +34,7 @@ export function FirstSyncScreen(): ReactElement {
   }
   return (
     <GradientView gradient="brand" style={styles.screen}>
+      <StatusBar style="dark" />
       <BrandMark size={52} />
       <Spinner size="large" color="text" />
       <AppText variant="bodyBold">{t('common.firstSync.loading')}</AppText>
