@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { TabParamList } from './routes';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
+import { TabButton } from '../components/TabButton';
 import { radii, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
 
@@ -29,8 +29,7 @@ export function TabBarItem({ name, isSelected, onPress, count = 0 }: Props): Rea
   const label = t(`common.tabs.${name}`);
   const color = isSelected ? 'text' : 'textSecondary';
   return (
-    <Touchable
-      role="tab"
+    <TabButton
       aria-selected={isSelected}
       aria-label={count > 0 ? t('common.tabs.withCount', { label, count }) : label}
       onPress={onPress}
@@ -51,7 +50,7 @@ export function TabBarItem({ name, isSelected, onPress, count = 0 }: Props): Rea
       <AppText variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {label}
       </AppText>
-    </Touchable>
+    </TabButton>
   );
 }
 

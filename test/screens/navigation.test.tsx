@@ -26,6 +26,12 @@ describe('tabs', () => {
     expect(screen.getByRole('tab', { name: 'Saved' })).toBeSelected();
   });
 
+  it('states the role of a tab to VoiceOver', async () => {
+    await renderSignedInApp();
+
+    expect(screen.getByRole('tab', { name: 'Ideas' })).toHaveAccessibilityValue({ text: 'tab' });
+  });
+
   it('shows the shopping item count on its tab', async () => {
     await renderSignedInApp({
       shoppingItems: [createShoppingItem('milk'), createShoppingItem('bread')],

@@ -19,6 +19,7 @@ export const common = {
     Shopping: 'Shopping',
     Saved: 'Saved',
     camera: 'Photograph ingredients',
+    roleName: 'tab',
     withCount: '{{label}}, {{count}} to buy',
   },
   slots: { quickest: 'Quickest', filling: 'Most filling', surprise: 'Something new' },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { TabButton } from '../../components/TabButton';
 import { radii, spacing } from '../../theme/metrics';
 import { useColors, useScheme } from '../../theme/useColors';
 
@@ -24,9 +24,8 @@ export function SavedTabs({ selectedTab, onSelect }: Props): ReactElement {
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: trackColor }]}>
       {TABS.map((tab) => (
-        <Touchable
+        <TabButton
           key={tab}
-          role="tab"
           aria-selected={tab === selectedTab}
           onPress={() => onSelect(tab)}
           style={[styles.tab, tab === selectedTab && { backgroundColor: selectedColor }]}
@@ -38,7 +37,7 @@ export function SavedTabs({ selectedTab, onSelect }: Props): ReactElement {
           >
             {t(`saved.tabs.${tab}`)}
           </AppText>
-        </Touchable>
+        </TabButton>
       ))}
     </View>
   );
