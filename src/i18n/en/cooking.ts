@@ -18,8 +18,6 @@ export const cooking = {
   },
   usedItems: {
     title: 'Did anything run out?',
-    remove: 'Remove from my kitchen',
-    removed_one: '1 item removed from your kitchen',
-    removed_other: '{{count}} items removed from your kitchen',
+    hint: 'Tap it to take it out of your kitchen.',
   },
 } as const;

@@ -8,7 +8,9 @@ import { StepControls } from './StepControls';
 import { StepPage } from './StepPage';
 import { useKeepAwake } from './useKeepAwake';
 import { useStepReader } from './useStepReader';
+import { IconButton } from '../../components/IconButton';
 import { playHaptic } from '../../components/playHaptic';
+import { useSaveButtonProps } from '../../components/recipes/useSaveButtonProps';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,6 +27,7 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>): Re
   const cookEventId = useRef<string>(null);
   const lastStepIndex = recipe.steps.length - 1;
   const reader = useStepReader(recipe, stepIndex, showNextStep);
+  const saveButtonProps = useSaveButtonProps(recipe.id);
   useKeepAwake();
 
   function showStep(index: number): void {
@@ -75,7 +78,12 @@ export function CookingScreen({ navigation, route }: ScreenProps<'Cooking'>): Re
 
   return (
     <Screen scheme="dark" footer={footer}>
-      <ScreenHeader dismissal="close" title={recipe.title} titleLanguage={recipe.language} />
+      <ScreenHeader
+        dismissal="close"
+        title={recipe.title}
+        titleLanguage={recipe.language}
+        trailing={<IconButton {...saveButtonProps} />}
+      />
       {isFinished ? (
         <FinishedPage recipe={recipe} />
       ) : (

@@ -29,20 +29,35 @@ it('does not offer a pantry item that the recipe did not use', async () => {
   expect(screen.queryByRole('checkbox', { name: 'Milk' })).toBeNull();
 });
 
-it('removes no pantry item before the user confirms', async () => {
+it('removes no pantry item unasked', async () => {
   const { getPantryNames } = await cookFromStockedKitchen();
-  await pressControl('checkbox', 'Chicken');
 
   await pressButton('Done');
 
   expect(getPantryNames()).toEqual(['chicken', 'onions', 'milk']);
 });
 
-it('removes only the checked pantry items', async () => {
+it('removes a pantry item when it is checked', async () => {
+  const { getPantryNames } = await cookFromStockedKitchen();
+
+  await pressControl('checkbox', 'Onions');
+
+  expect(getPantryNames()).toEqual(['chicken', 'milk']);
+});
+
+it('restores a pantry item when it is unchecked', async () => {
   const { getPantryNames } = await cookFromStockedKitchen();
   await pressControl('checkbox', 'Onions');
 
-  await pressButton('Remove from my kitchen');
+  await pressControl('checkbox', 'Onions');
 
-  expect(getPantryNames()).toEqual(['chicken', 'milk']);
+  expect(getPantryNames()).toEqual(['chicken', 'onions', 'milk']);
+});
+
+it('toggles whether the recipe is saved', async () => {
+  const { server } = await cookFromStockedKitchen();
+
+  await pressButton('Saved');
+
+  expect(server.getRecords('savedRecipes')).toEqual([]);
 });
