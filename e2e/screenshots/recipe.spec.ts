@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openPreference } from '../support/account';
 import {
   generateIdeas,
   getLongRecipeFields,
@@ -59,6 +60,18 @@ test('Arabic', async ({ page }) => {
 
   await scrollToText(page, 'Method');
   await captureScreenshot(page, 'recipe-arabic-steps');
+});
+
+test('an allergy that was set after the generation', async ({ page }) => {
+  await openApp(page, 'stocked');
+  await generateIdeas(page);
+  await pressButton(page, 'Settings');
+  await openPreference(page, 'Diet and allergies');
+  await page.getByRole('checkbox', { name: 'Eggs' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
+  await openIdea(page, 'Quickest');
+  await captureScreenshot(page, 'recipe-allergy');
 });
 
 test('long content', async ({ page }) => {

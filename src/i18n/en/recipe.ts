@@ -7,7 +7,10 @@ export const recipe = {
   cost: 'about {{cost}}',
   servings: 'Serves {{servingCount}}',
   safetyNotice: 'Written by AI. Use your own judgement on doneness, allergens and what suits you.',
-  allergens: 'Listed allergens: {{names}}. Check your own ingredients too.',
+  allergens: {
+    listed: 'Listed allergens: {{names}}. Check your own ingredients too.',
+    avoided: 'This recipe contains {{names}}, which you’ve asked us to leave out.',
+  },
   photo: 'Your photo of this dish',
   startCooking: 'Start cooking',
   saved: 'Saved',

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AllergenNotice } from './AllergenNotice';
 import { MissingIngredientSheet } from './MissingIngredientSheet';
-import { Notice } from '../../components/Notice';
 import { RecipeIngredientList } from '../../components/recipes/RecipeIngredientList';
 import { useHaveShare } from '../../components/recipes/useHaveShare';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -12,7 +12,6 @@ export function IngredientsSection({ recipe }: { recipe: Recipe }): ReactElement
   const { t } = useTranslation();
   const haveShare = useHaveShare(recipe);
   const [selectedIngredient, setSelectedIngredient] = useState<RecipeIngredient | null>(null);
-  const allergenNames = recipe.allergens.map((allergen) => t(`settings.allergens.${allergen}`));
   return (
     <>
       <SectionHeader
@@ -20,13 +19,7 @@ export function IngredientsSection({ recipe }: { recipe: Recipe }): ReactElement
         detail={t('recipe.ingredients.haveShare', { ...haveShare })}
       />
       <RecipeIngredientList recipe={recipe} onPressMissing={setSelectedIngredient} />
-      {allergenNames.length > 0 && (
-        <Notice
-          tone="warning"
-          icon="warning-outline"
-          message={t('recipe.allergens', { names: allergenNames.join(', ').toLowerCase() })}
-        />
-      )}
+      <AllergenNotice kind="listed" allergens={recipe.allergens} />
       {selectedIngredient && (
         <MissingIngredientSheet
           ingredient={selectedIngredient}

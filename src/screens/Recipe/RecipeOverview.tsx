@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AllergenNotice } from './AllergenNotice';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { getRowStyle } from '../../components/recipes/getRowStyle';
@@ -19,7 +20,9 @@ export function RecipeOverview({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactHeight();
-  const cost = formatCost(recipe, useProfile().country);
+  const { allergens, country } = useProfile();
+  const cost = formatCost(recipe, country);
+  const avoidedAllergens = recipe.allergens.filter((allergen) => allergens.includes(allergen));
   const factStyle = isCompact ? styles.compactFact : styles.fact;
   return (
     <>
@@ -39,6 +42,7 @@ export function RecipeOverview({ recipe }: { recipe: Recipe }): ReactElement {
           style={factStyle}
         />
       </View>
+      <AllergenNotice kind="avoided" allergens={avoidedAllergens} />
       <View style={styles.notice}>
         <Icon name="information-circle-outline" color="textSecondary" />
         <AppText variant="caption" color="textSecondary" style={styles.noticeText}>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderRecipe } from './support';
-import { createIngredient, createRecipe, createSavedRecipe } from '../../factories';
+import { createIngredient, createProfile, createRecipe, createSavedRecipe } from '../../factories';
 import { pressButton, runAndSettle } from '../../renderApp';
 
 describe('the recipe screen', () => {
@@ -21,6 +21,14 @@ describe('the recipe screen', () => {
     await renderRecipe(createRecipe({ allergens: ['tree_nuts', 'milk'] }));
 
     expect(screen.getByText(/^Listed allergens: tree nuts, milk\./)).toBeOnTheScreen();
+  });
+
+  it('warns of a listed allergen that is in the profile', async () => {
+    const profiles = [createProfile({ allergens: ['milk', 'fish'] })];
+
+    await renderRecipe(createRecipe({ allergens: ['tree_nuts', 'milk'] }), { profiles });
+
+    expect(screen.getByText(/^This recipe contains milk, which/)).toBeOnTheScreen();
   });
 
   it('makes no allergen statement when none is listed', async () => {
