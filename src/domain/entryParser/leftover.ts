@@ -20,7 +20,9 @@ export function removeLeftoverMarker(phrase: Token[]): Token[] | null {
   const end = markerPhrase(phrase, start);
   if (end !== null) {
     const text = `${joinTokens(phrase.slice(0, start))} ${joinTokens(phrase.slice(end))}`;
-    return trimPunctuation(tokenizeText(text));
+    const remainder = trimPunctuation(tokenizeText(text));
+    // "leftover rice from last night" has two markers.
+    return removeLeftoverMarker(remainder) ?? remainder;
   }
   const text = joinTokens(phrase);
   return COMPOUND_MARKER.test(text) ? tokenizeText(text.replace(COMPOUND_MARKER, '')) : null;

@@ -78,7 +78,7 @@ export const ABBREVIATIONS: Vocabulary = {
 };
 
 export const LEFTOVER_ADJECTIVES: Vocabulary = {
-  en: 'leftover, left over, left-over',
+  en: `leftover, left over, left-over, last night's, yesterday's, from last night, from yesterday`,
   zu: 'okusele, esele, asele, elisele, esisele, ezisele, olusele, osele',
   af: 'oorskiet',
   de: `rest, restliche, restlicher, restliches, übrig, übrige, übriger, übriges, übrig geblieben,
