@@ -30,6 +30,7 @@ export class SimulatedPhone {
 
   async launchApp() {
     await this.session?.persistence.stop();
+    this.undoLastEdit = () => {};
     const services = {
       httpConfig: { baseURL: API_URL, adapter: this.sendRequest },
       network: new FakeNetwork(),
