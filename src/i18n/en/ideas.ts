@@ -24,7 +24,7 @@ export const ideas = {
     message: 'You can look around while you wait.',
     button: 'Finding your ideas…',
   },
-  failed: { title: 'No ideas this time' },
+  failed: { title: 'No ideas this time', pendingTitle: 'Nearly there' },
   allSkipped: {
     title: 'All three skipped',
     message: 'We won’t offer them again, unless you unskip them under Saved.',

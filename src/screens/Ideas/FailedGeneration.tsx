@@ -17,7 +17,9 @@ export function FailedGeneration({ errorCode, isCompact }: Props): ReactElement 
   const { t } = useTranslation();
   const content = {
     illustration: dishIllustrations.plate,
-    title: t('ideas.failed.title'),
+    title: t(
+      errorCode === 'generation_pending' ? 'ideas.failed.pendingTitle' : 'ideas.failed.title',
+    ),
     message: t(`errors.${errorCode}`),
     children: <GenerationControls label={t('common.retry')} />,
   };
