@@ -49,6 +49,23 @@ test('four taps lead from the Kitchen, through a photo, to three ideas', async (
   expect((await generationRequest).postData()).toMatch(/bean stew/i);
 });
 
+test('a double tap on the add button does not reach Get 3 ideas beneath it', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, 'stocked');
+  await pressButton(page, 'Photograph ingredients');
+  await takePhoto(page);
+  const addButton = page.getByRole('button', { name: /^Add \d to my kitchen$/ });
+  const { x, y, width, height } = (await addButton.boundingBox())!;
+  await page.clock.setFixedTime(Date.now());
+
+  await page.mouse.click(x + width / 2, y + height - 10);
+  await getKitchenField(page).waitFor();
+  const generationRequest = page.waitForRequest('**/generations', { timeout: 3_000 });
+  await page.mouse.click(x + width / 2, y + height - 10);
+
+  await expect(generationRequest).rejects.toThrow(/Timeout/);
+});
+
 test('"Type them instead" focuses the Kitchen field', async ({ page, context }) => {
   await context.clearPermissions();
   await openApp(page, 'stocked');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { enterSearchQuery, openPreference, pressConfirmButton, signIn } from '../support/account';
+import { enterSearchQuery, openPreference, signIn } from '../support/account';
 import { generateIdeas, openIdea } from '../support/ideas';
 import { expect, openApp, pressButton, test } from '../support/test';
 
@@ -14,7 +14,7 @@ function getStorageKeys(page: Page) {
 async function deleteAccount(page: Page) {
   await pressButton(page, 'Settings');
   await pressButton(page, 'Delete account');
-  await pressConfirmButton(page, 'Delete everything');
+  await pressButton(page, 'Delete everything');
   await expect(page.getByText('Your account and its data have been deleted.')).toBeVisible();
 }
 

@@ -1,4 +1,4 @@
-import { enterSearchQuery, openPreference, pressConfirmButton } from '../support/account';
+import { enterSearchQuery, openPreference } from '../support/account';
 import { API_URL } from '../support/addresses';
 import { captureScreenshot } from '../support/screenshots';
 import { openApp, pressButton, test } from '../support/test';
@@ -46,7 +46,7 @@ test('sign-out and deletion on the free plan', async ({ page, context }) => {
   await pressButton(page, 'Delete account');
   await captureScreenshot(page, 'settings-delete');
   await context.setOffline(true);
-  await pressConfirmButton(page, 'Delete everything');
+  await pressButton(page, 'Delete everything');
   await captureScreenshot(page, 'settings-delete-offline');
   await pressButton(page, 'Keep my account');
 
@@ -55,7 +55,7 @@ test('sign-out and deletion on the free plan', async ({ page, context }) => {
   await pressButton(page, 'Done');
   await pressButton(page, 'Sign out');
   await captureScreenshot(page, 'settings-sign-out');
-  await pressConfirmButton(page, 'Sign me out');
+  await pressButton(page, 'Sign me out');
   await captureScreenshot(page, 'settings-sign-out-unsynced');
 });
 
@@ -66,7 +66,7 @@ test('deletion on a paid plan', async ({ page }) => {
   await captureScreenshot(page, 'settings-delete-subscriber');
 
   await page.route(`${API_URL}/account`, (route) => route.abort());
-  await pressConfirmButton(page, 'Delete everything');
+  await pressButton(page, 'Delete everything');
   await captureScreenshot(page, 'settings-delete-failed');
 });
 

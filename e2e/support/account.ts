@@ -3,9 +3,6 @@ import type { Page } from '@playwright/test';
 import { expect, pressButton } from './test';
 import { TEST_LOGIN_CODE } from './testLogins';
 
-/** A confirm button ignores a press that could be part of a double tap. */
-const CONFIRM_DELAY_MS = 1_000;
-
 export function getCodeField(page: Page) {
   return page.getByRole('textbox', { name: 'Six-digit code' });
 }
@@ -29,8 +26,4 @@ export async function openPreference(page: Page, label: string) {
 
 export async function enterSearchQuery(page: Page, query: string) {
   await page.getByRole('dialog').getByRole('textbox').fill(query);
-}
-
-export async function pressConfirmButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click({ delay: CONFIRM_DELAY_MS });
 }

@@ -13,5 +13,5 @@ export async function startCooking(page: Page) {
 export async function advanceToLastStep(page: Page) {
   const nextButton = page.getByRole('button', { name: 'Next', exact: true });
   await nextButton.waitFor();
-  while (await nextButton.isVisible()) await nextButton.click();
+  while (await nextButton.isVisible()) await pressButton(page, 'Next');
 }

@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { createTestEmail, requestCredentials, type TestLogin } from './testLogins';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/components/useDoubleTapGuard';
 import type { Credentials } from '../../src/domain/types';
 import { CREDENTIALS_KEY } from '../../src/session/credentials';
 
@@ -43,6 +44,8 @@ export async function openApp(page: Page, login: TestLogin) {
 
 export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
+  // Otherwise the next click could count as the second half of a double tap.
+  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 export async function openTab(page: Page, name: 'Kitchen' | 'Ideas' | 'Shopping' | 'Saved') {

@@ -32,6 +32,7 @@ export function ConfirmSheet({
       footer={
         <>
           <Button
+            key={confirmLabel}
             variant="destructive"
             label={confirmLabel}
             isLoading={isConfirming}

@@ -1,6 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './openSheets';
 import { ScreenScrollView } from './ScreenScrollView';
+import { Touchable } from './Touchable';
 import { durationsMs, radii, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useColors';
 import { ToastHost } from './toast/ToastHost';
@@ -40,7 +41,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
         keyboardVerticalOffset={-insets.bottom}
         style={styles.overlay}
       >
-        <Pressable
+        <Touchable
           aria-hidden
           onPress={onClose}
           style={[styles.backdrop, { minHeight: insets.top + spacing.md }]}

@@ -1,8 +1,8 @@
+import { UserStorage } from './userStorage';
 import { TEST_CREDENTIALS } from '../../test/factories';
 import { FakeStorage } from '../../test/fakes/storage';
 // What released phones hold. Never edit it: a new format gets a new fixture.
 import storageVersion1 from '../../test/fixtures/storageVersion1.json';
-import { UserStorage } from './userStorage';
 
 const { [`threepot/${TEST_CREDENTIALS.userId}/state`]: storedState, ...storedRecipes } =
   storageVersion1;

@@ -10,4 +10,4 @@ export const shadows = {
   tabBar: '0 -4px 12px rgba(18, 18, 18, 0.05)',
 } as const;
 
-export const durationsMs = { short: 180, medium: 320, doubleTap: 300 } as const;
+export const durationsMs = { short: 180, medium: 320 } as const;

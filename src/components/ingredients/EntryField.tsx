@@ -1,13 +1,12 @@
 import type { ReactElement, RefObject } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
-import { durationsMs, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 import { EntryHints } from './EntryHints';
 import type { EntryPreviewProps } from './EntryPreview';
 import type { EntryDraft } from './useEntryDraft';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 /** Three lines. Longer text scrolls, so the screen's footer stays visible. */
 const MAX_INPUT_HEIGHT = 84;
@@ -33,8 +32,6 @@ export function EntryField({
   getEntryNotes,
 }: Props): ReactElement {
   const hasText = text.trim() !== '';
-  // The second tap of a double tap on the add button must not reach `emptyButton`.
-  const hadText = useDebouncedValue(hasText, durationsMs.doubleTap);
 
   function handleReturn(): void {
     if (hasText) submitText();
@@ -58,7 +55,7 @@ export function EntryField({
   }
 
   const addButton = (
-    <IconButton variant="primary" icon="add" label={addLabel} onPress={handleAdd} />
+    <IconButton key="add" variant="primary" icon="add" label={addLabel} onPress={handleAdd} />
   );
   return (
     <>
@@ -79,7 +76,7 @@ export function EntryField({
           autoCorrect={false}
           onChangeText={handleChangeText}
           onSubmitEditing={handleReturn}
-          trailing={hasText || hadText ? addButton : emptyButton}
+          trailing={hasText ? addButton : emptyButton}
           style={styles.input}
         />
       </View>

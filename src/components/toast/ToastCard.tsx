@@ -68,6 +68,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
   undo: { justifyContent: 'center', paddingLeft: spacing.xs, paddingRight: spacing.lg },
 }));

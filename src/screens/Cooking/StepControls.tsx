@@ -57,7 +57,7 @@ export function StepControls({
           style={styles.back}
         />
         {isLastStep ? (
-          <Button label={t('cooking.cooked')} onPress={onFinish} style={styles.next} />
+          <Button key="finish" label={t('cooking.cooked')} onPress={onFinish} style={styles.next} />
         ) : (
           <Button
             trailingIcon="arrow-forward"

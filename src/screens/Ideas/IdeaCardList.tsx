@@ -3,7 +3,6 @@ import Animated, { FadeInDown, FadeOut, LinearTransition } from 'react-native-re
 
 import { IdeaCard } from './IdeaCard';
 import type { Recipe } from '../../domain/types';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { durationsMs } from '../../theme/metrics';
 
 const STAGGER_DELAY_MS = 110;
@@ -16,9 +15,6 @@ interface Props {
 }
 
 export function IdeaCardList({ recipes, footer }: Props): ReactElement {
-  // A double tap on Skip must not reach the card or the button that moves under the finger.
-  const settledCount = useDebouncedValue(recipes.length, durationsMs.doubleTap);
-  const style = { pointerEvents: recipes.length < settledCount ? 'none' : 'auto' } as const;
   return (
     <>
       {recipes.map((recipe, index) => (
@@ -27,16 +23,11 @@ export function IdeaCardList({ recipes, footer }: Props): ReactElement {
           entering={FadeInDown.duration(durationsMs.medium).delay(index * STAGGER_DELAY_MS)}
           exiting={FadeOut.duration(durationsMs.short)}
           layout={LAYOUT_TRANSITION}
-          style={style}
         >
           <IdeaCard recipe={recipe} />
         </Animated.View>
       ))}
-      {footer ? (
-        <Animated.View layout={LAYOUT_TRANSITION} style={style}>
-          {footer}
-        </Animated.View>
-      ) : null}
+      {footer ? <Animated.View layout={LAYOUT_TRANSITION}>{footer}</Animated.View> : null}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GuardedConfirmSheet } from './GuardedConfirmSheet';
 import type { ApiErrorCode } from '../../api/apiError';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FieldError } from '../../components/FieldError';
 import { Notice } from '../../components/Notice';
 import { ManagePlanButton } from '../../components/plans/ManagePlanButton';
@@ -31,7 +31,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   }
 
   return (
-    <GuardedConfirmSheet
+    <ConfirmSheet
       title={t('settings.deleteAccount.title')}
       message={t('settings.deleteAccount.message')}
       confirmLabel={t('settings.deleteAccount.confirm')}
@@ -53,6 +53,6 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
           <ManagePlanButton />
         </>
       )}
-    </GuardedConfirmSheet>
+    </ConfirmSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GuardedConfirmSheet } from './GuardedConfirmSheet';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useRequest } from '../../hooks/useRequest';
 import { useAuth, useSession } from '../../session/contexts';
 import { useUserState } from '../../session/useUserState';
@@ -32,7 +32,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
 
   if (hasTriedSync && unsyncedCount > 0) {
     return (
-      <GuardedConfirmSheet
+      <ConfirmSheet
         title={t('settings.signOut.unsyncedTitle', { count: unsyncedCount })}
         message={t('settings.signOut.unsyncedMessage')}
         confirmLabel={t('settings.signOut.discard')}
@@ -43,7 +43,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
     );
   }
   return (
-    <GuardedConfirmSheet
+    <ConfirmSheet
       title={t('settings.signOut.title')}
       message={t('settings.signOut.message')}
       confirmLabel={t('settings.signOut.confirm')}

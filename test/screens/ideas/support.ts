@@ -1,9 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { Generation, Recipe } from '../../../src/domain/types';
-import { durationsMs } from '../../../src/theme/metrics';
 import { createGeneration, createPantryItem } from '../../factories';
-import { advanceTime, openTab, pressButton, renderSignedInApp } from '../../renderApp';
+import { openTab, renderSignedInApp } from '../../renderApp';
 import type { AccountData } from '../../testServices';
 
 export const GENERATIONS_ROUTE = 'POST /generations';
@@ -20,11 +19,6 @@ export async function renderIdeasTab(accountData: AccountData = {}) {
   const services = await renderSignedInApp({ pantryItems: createStockedPantry(), ...accountData });
   await openTab('Ideas');
   return services;
-}
-
-export async function skipIdea(title: string) {
-  await pressButton(`Skip ${title}`);
-  await advanceTime(durationsMs.doubleTap);
 }
 
 export function getIdeaTitles() {

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { createGeneration } from '../../factories';
 import { openTab, pressButton, pressControl } from '../../renderApp';
-import { getIdeaTitles, IDEA_TITLES, renderIdeasTab, skipIdea } from '../ideas/support';
+import { getIdeaTitles, IDEA_TITLES, renderIdeasTab } from '../ideas/support';
 
 async function renderSkippedTab(skippedTitles: string[]) {
   const services = await renderIdeasTab({ generations: [createGeneration()] });
-  for (const title of skippedTitles) await skipIdea(title);
+  for (const title of skippedTitles) await pressButton(`Skip ${title}`);
   await openTab('Saved');
   await pressControl('tab', 'Skipped');
   return services;

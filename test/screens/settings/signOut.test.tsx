@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSettingsRow, pressConfirmButton, queryWelcomeButton } from './support';
+import { openSettingsRow, queryWelcomeButton } from './support';
 import { createNetworkError } from '../../fakes/httpServer';
 import { pressButton, runAndSettle } from '../../renderApp';
 
@@ -17,7 +17,7 @@ describe('with everything synced', () => {
   it('returns to Welcome', async () => {
     await openSettingsRow('Sign out');
 
-    await pressConfirmButton('Sign me out');
+    await pressButton('Sign me out');
 
     expect(queryWelcomeButton()).toBeOnTheScreen();
   });
@@ -25,7 +25,7 @@ describe('with everything synced', () => {
   it('revokes the token', async () => {
     const { server } = await openSettingsRow('Sign out');
 
-    await pressConfirmButton('Sign me out');
+    await pressButton('Sign me out');
 
     expect(server.getRequestBodies('DELETE /auth/session')).toHaveLength(1);
   });
@@ -34,7 +34,7 @@ describe('with everything synced', () => {
     const { network } = await openSettingsRow('Sign out');
     await runAndSettle(() => network.setConnected(false));
 
-    await pressConfirmButton('Sign me out');
+    await pressButton('Sign me out');
 
     expect(queryWelcomeButton()).toBeOnTheScreen();
   });
@@ -45,7 +45,7 @@ describe('with an unsynced edit', () => {
     const { server, restoreSync } = await openSignOutWithUnsyncedEdit();
     restoreSync();
 
-    await pressConfirmButton('Sign me out');
+    await pressButton('Sign me out');
 
     expect(server.getRecords('profiles')).toMatchObject([{ servingCount: 3 }]);
     expect(queryWelcomeButton()).toBeOnTheScreen();
@@ -54,14 +54,14 @@ describe('with an unsynced edit', () => {
   it('asks for confirmation when the sync fails', async () => {
     await openSignOutWithUnsyncedEdit();
 
-    await pressConfirmButton('Sign me out');
+    await pressButton('Sign me out');
 
     expect(screen.getByText('1 change hasn’t synced')).toBeOnTheScreen();
   });
 
   it('retains the edit when the user stays', async () => {
     await openSignOutWithUnsyncedEdit();
-    await pressConfirmButton('Sign me out');
+    await pressButton('Sign me out');
 
     await pressButton('Stay signed in');
 
@@ -70,27 +70,18 @@ describe('with an unsynced edit', () => {
 
   it('clears the storage when the user discards it', async () => {
     const { storage } = await openSignOutWithUnsyncedEdit();
-    await pressConfirmButton('Sign me out');
-
-    await pressConfirmButton('Discard and sign out');
-
-    expect(await storage.getAllKeys()).toEqual([]);
-  });
-
-  it('does not discard it on a double tap', async () => {
-    await openSignOutWithUnsyncedEdit();
-    await pressConfirmButton('Sign me out');
+    await pressButton('Sign me out');
 
     await pressButton('Discard and sign out');
 
-    expect(screen.getByText('1 change hasn’t synced')).toBeOnTheScreen();
+    expect(await storage.getAllKeys()).toEqual([]);
   });
 
   it('stays signed in when the user cancels during the sync', async () => {
     const { server, restoreSync } = await openSignOutWithUnsyncedEdit();
     restoreSync();
     const deliverResponses = server.delayResponses('PUT /sync');
-    await pressConfirmButton('Sign me out');
+    await pressButton('Sign me out');
     await pressButton('Stay signed in');
 
     await runAndSettle(deliverResponses);

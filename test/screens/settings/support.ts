@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { durationsMs } from '../../../src/theme/metrics';
-import { advanceTime, pressButton, renderSignedInApp } from '../../renderApp';
+import { pressButton, renderSignedInApp } from '../../renderApp';
 import type { AccountData } from '../../testServices';
 
 export async function openSettings(accountData?: AccountData) {
@@ -14,12 +13,6 @@ export async function openSettingsRow(label: string, accountData?: AccountData) 
   const services = await openSettings(accountData);
   await pressButton(label);
   return services;
-}
-
-/** Waits until the press no longer counts as part of a double tap. */
-export async function pressConfirmButton(label: string) {
-  await advanceTime(durationsMs.doubleTap);
-  await pressButton(label);
 }
 
 export function queryWelcomeButton() {
