@@ -90,7 +90,7 @@ export async function startPhone(...parameters: ConstructorParameters<typeof Sim
   return phone;
 }
 
-/** Runs the steps on a new account, then syncs both phones until neither has more to send. */
+/** Runs the steps on a new account, then lets each phone upload its edits and pull the other's. */
 export async function runScenario({ clockSkewsMs, steps }: Scenario) {
   const credentials = await requestCredentials(createTestEmail('new'));
   const firstPhone = await startPhone(credentials, clockSkewsMs[0]);
@@ -105,7 +105,6 @@ export async function runScenario({ clockSkewsMs, steps }: Scenario) {
     await sleep(2); // Timestamps have millisecond resolution.
     await ACTIONS[action](phones[phoneIndex], name, value);
   }
-  // Upload the edits, upload the merges of duplicates that the edits caused, then pull those.
-  for (const phone of [...phones, ...phones, ...phones]) await phone.syncRecords();
+  for (const phone of [...phones, firstPhone]) await phone.syncRecords();
   return { phones, credentials };
 }

@@ -6,7 +6,7 @@ import type { SimulatedPhone } from './simulatedPhone';
 import { flattenRecordLists, getRecordId, indexRecordsById } from '../../src/store/records';
 
 const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 15);
-const RUN_OPTIONS = { seed: 20270109, numRuns: SEQUENCE_COUNT };
+const RUN_OPTIONS = { seed: 20270109, numRuns: SEQUENCE_COUNT, endOnFailure: true };
 // Between a clock change and the next sync, a phone cannot know the true time.
 const STEADY_CLOCK_ACTIONS = ACTION_NAMES.filter((name) => name !== 'changeClock');
 // A write made in the same millisecond as a sync or an earlier write is stamped after it.

@@ -86,6 +86,15 @@ describe('a pull', () => {
     ]);
   });
 
+  it('uploads a merge of duplicates in the same sync', async () => {
+    const { session, server } = await createSyncedSession();
+    server.putRecords({ pantryItems: [rice, createPantryItem('Rice')] });
+
+    await session.syncRecords();
+
+    expect(server.getRecords('pantryItems')).toMatchObject([{ id: rice.id }]);
+  });
+
   it('requests the next page while hasMore is true', async () => {
     const { session, server } = await createSyncedSession();
     const handleSync = server.getHandler('PUT /sync');

@@ -18,11 +18,13 @@ async function syncPage(
   return response.hasMore;
 }
 
-/** Two phones can add the same ingredient before either has synced. */
-function mergePulledDuplicates(store: UserStore): void {
+/** Two phones can add the same ingredient before either has synced. Returns whether any merged. */
+function mergePulledDuplicates(store: UserStore): boolean {
   const { language } = store.getEditContext();
   const edit = mergeDuplicatePantryItems(store.getState().records.pantryItems, language);
-  if (edit.deletedIds?.length) store.editRecords({ pantryItems: edit });
+  if (!edit.deletedIds?.length) return false;
+  store.editRecords({ pantryItems: edit });
+  return true;
 }
 
 export async function syncRecords(
@@ -31,11 +33,13 @@ export async function syncRecords(
 ): Promise<void> {
   try {
     let hasMore = true;
-    while (hasMore) hasMore = await syncPage(session, getDeviceTimeMs);
+    while (hasMore) {
+      // A merge is uploaded at once, before another phone merges the same items differently.
+      hasMore = (await syncPage(session, getDeviceTimeMs)) || mergePulledDuplicates(session.store);
+    }
   } catch (error) {
     session.status.setState({ syncErrorCode: getApiErrorCode(error) });
     throw error;
   }
   session.status.setState({ syncErrorCode: null });
-  mergePulledDuplicates(session.store);
 }
