@@ -13,7 +13,7 @@ interface Tap {
 
 let previousTap: Tap | null = null;
 
-function isStrayTap(tap: Tap): boolean {
+function isDoubleTapAcrossControls(tap: Tap): boolean {
   if (!previousTap || previousTap.controlId === tap.controlId) return false;
   const distance = Math.hypot(tap.x - previousTap.x, tap.y - previousTap.y);
   const intervalMs = Math.abs(tap.timeMs - previousTap.timeMs);
@@ -43,7 +43,7 @@ export function useDoubleTapGuard(
   function handlePress(event: GestureResponderEvent): void {
     const tap = currentTap.current;
     currentTap.current = null;
-    if (tap && isStrayTap(tap)) return;
+    if (tap && isDoubleTapAcrossControls(tap)) return;
     previousTap = tap && { ...tap, timeMs: Date.now() };
     onPress?.(event);
   }

@@ -107,7 +107,7 @@ describe('failures', () => {
     expect(screen.queryByText(/That code doesn’t match/)).not.toBeOnTheScreen();
   });
 
-  it('does not resubmit a wrong code after a stray key', async () => {
+  it('does not resubmit a wrong code after a non-digit key', async () => {
     const { server } = await enterRejectedCode('invalid_code');
 
     await enterText(CODE_LABEL, '111111 ');
