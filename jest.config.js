@@ -17,6 +17,8 @@ module.exports = {
     pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
   ),
   clearMocks: true,
+  // A worker's heap grows with each test file, to several gigabytes over the whole suite.
+  workerIdleMemoryLimit: '512MB',
   // The first screen test of a run also compiles React Native.
   testTimeout: 120_000,
 };
